@@ -1,0 +1,5 @@
+import type {ValueObservable} from '@helpers/ValueObservable';
+
+export interface NetworkStatus {
+  readonly isOnline$: ValueObservable<boolean>;
+}
