@@ -1,0 +1,88 @@
+import {createEmitter} from '@helpers/createEmitter';
+import type {AppLifecycle} from '@nativeModules/AppLifecycle';
+import type {DeviceInfo} from '@nativeModules/DeviceInfo';
+import type {
+  ForegroundService,
+  ServiceNotification,
+} from '@nativeModules/ForegroundService';
+import {createCallFaults} from './createCallFaults';
+import type {FakePermissions} from './createFakePermissions';
+import type {FakeProcess} from './createFakeProcess';
+import {flushPromises} from './flushPromises';
+
+export interface FakeForegroundService extends ForegroundService {
+  /** Every change of the notification, in order. null is its removal. */
+  readonly history: (ServiceNotification | null)[];
+  /** null while the service is not running, so always on iOS. */
+  getNotification(): ServiceNotification | null;
+  pressStop(): Promise<void>;
+  failNextStart(error?: Error): void;
+}
+
+interface Dependencies {
+  appLifecycle: AppLifecycle;
+  appProcess: FakeProcess;
+  permissions: FakePermissions;
+  platform: DeviceInfo['platform'];
+}
+
+export function createFakeForegroundService({
+  appLifecycle,
+  appProcess,
+  permissions,
+  platform,
+}: Dependencies): FakeForegroundService {
+  const history: FakeForegroundService['history'] = [];
+  const stopRequests = createEmitter();
+  const startFaults = createCallFaults('ForegroundService.start');
+  const getNotification = () => history[history.length - 1] ?? null;
+  const isInert = () => platform === 'ios' || !appProcess.isAlive();
+
+  function removeNotification() {
+    if (getNotification()) {
+      history.push(null);
+    }
+  }
+
+  function assertRunning() {
+    if (!getNotification()) {
+      throw new Error('The foreground service is not running');
+    }
+  }
+
+  appProcess.onKill(removeNotification);
+
+  return {
+    history,
+    getNotification,
+    failNextStart: startFaults.failNext,
+    onStopRequested: stopRequests.subscribe,
+    async start(notification) {
+      await startFaults.applyFaults();
+      if (isInert()) {
+        return;
+      }
+      if (!appLifecycle.isForeground$.getValue()) {
+        throw new Error('A microphone service cannot start in the background');
+      }
+      if (permissions.getMicrophoneStatus() !== 'granted') {
+        throw new Error('A microphone service requires RECORD_AUDIO');
+      }
+      history.push(notification);
+    },
+    async update(notification) {
+      if (!isInert()) {
+        assertRunning();
+        history.push(notification);
+      }
+    },
+    async stop() {
+      removeNotification();
+    },
+    async pressStop() {
+      assertRunning();
+      stopRequests.emit();
+      await flushPromises();
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import {createEmitter} from '@helpers/createEmitter';
+
+export interface StorageOperation {
+  kind: 'store' | 'file';
+  /** The method of KeyValueStore or FileSystem. */
+  method: string;
+  /** A path, or `<storeId>/<key>`. */
+  target: string;
+  isWrite: boolean;
+}
+
+/** Runs before the operation. It may throw, or kill the process. */
+export type OperationHook = (operation: StorageOperation) => void;
+
+export type FakeProcess = ReturnType<typeof createFakeProcess>;
+
+/** The lifetime of one launch of the app. */
+export function createFakeProcess() {
+  const kills = createEmitter();
+  let isAlive = true;
+  let operationHook: OperationHook | null = null;
+
+  return {
+    isAlive: () => isAlive,
+    onKill: kills.subscribe,
+    kill() {
+      if (isAlive) {
+        isAlive = false;
+        kills.emit();
+      }
+    },
+    setOperationHook(hook: OperationHook | null) {
+      operationHook = hook;
+    },
+    /** Returns whether the operation may take effect. */
+    beginOperation(operation: StorageOperation): boolean {
+      if (isAlive) {
+        operationHook?.(operation);
+      }
+      return isAlive;
+    },
+  };
+}
