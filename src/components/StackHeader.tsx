@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {HEADER_HEIGHT} from '@styles/metrics';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+interface StackHeaderProps {
+  title: string;
+  actions?: ReactNode;
+}
+
+export function StackHeader({title, actions}: StackHeaderProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="arrow-left"
+        accessibilityLabel={t('common.actions.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <AppText role="heading" variant="title" style={styles.title}>
+        {title}
+      </AppText>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: HEADER_HEIGHT,
+    paddingHorizontal: 6,
+    paddingVertical: 4,
+  },
+  title: {flex: 1},
+});

@@ -1,0 +1,74 @@
+import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {useAppTheme} from '@hooks/useAppTheme';
+import {RowText, type RowTextProps} from './RowText';
+import {Touchable} from './Touchable';
+
+const TRACK_WIDTH = 48;
+const TRACK_HEIGHT = 28;
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = TRACK_WIDTH - TRACK_HEIGHT;
+
+interface SwitchRowProps extends RowTextProps {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+}
+
+/** The whole row is the switch, for touch and for a screen reader. */
+export function SwitchRow({
+  title,
+  description,
+  value,
+  onValueChange,
+}: SwitchRowProps) {
+  const {background, foreground, border} = useAppTheme();
+  const thumbStyle = useAnimatedStyle(
+    () => ({
+      transform: [
+        {translateX: withTiming(value ? THUMB_TRAVEL : 0, {duration: 150})},
+      ],
+    }),
+    [value],
+  );
+
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      accessibilityLabel={title}
+      accessibilityHint={description}
+      onPress={() => onValueChange(!value)}
+      style={styles.row}>
+      <RowText title={title} description={description} />
+      <View
+        style={[
+          styles.track,
+          {backgroundColor: value ? background.brand : border.control},
+        ]}>
+        <Animated.View
+          style={[
+            styles.thumb,
+            {backgroundColor: value ? foreground.onBrand : background.card},
+            thumbStyle,
+          ]}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 14,
+  },
+  track: {
+    width: TRACK_WIDTH,
+    height: TRACK_HEIGHT,
+    padding: (TRACK_HEIGHT - THUMB_SIZE) / 2,
+    borderRadius: TRACK_HEIGHT / 2,
+  },
+  thumb: {width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: THUMB_SIZE / 2},
+});

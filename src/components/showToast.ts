@@ -1,0 +1,13 @@
+import Toast from 'react-native-toast-message';
+import type {NoticeSeverity} from './NoticeBanner';
+
+const VISIBILITY_MS = 4000;
+const ERROR_VISIBILITY_MS = 7000;
+
+export function showToast(severity: NoticeSeverity, message: string): void {
+  Toast.show({
+    text1: message,
+    props: {severity},
+    visibilityTime: severity === 'error' ? ERROR_VISIBILITY_MS : VISIBILITY_MS,
+  });
+}
