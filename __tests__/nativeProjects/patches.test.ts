@@ -1,0 +1,25 @@
+import {readProjectFile} from './projectFiles';
+
+const soundSource = readProjectFile(
+  'node_modules/react-native-nitro-sound/ios/Sound.swift',
+);
+
+test('iOS playback keeps the audio session category during a capture', () => {
+  expect(soundSource).toMatch(
+    /if self\.audioRecorder == nil \{\s+try audioSession\.setCategory\(\.playback/,
+  );
+});
+
+test('the iOS meter timer runs in the common run loop modes', () => {
+  expect(soundSource).toMatch(
+    /if let timer = self\.recordTimer \{\s+RunLoop\.main\.add\(timer, forMode: \.common\)/,
+  );
+});
+
+test('Android free space excludes reserved blocks', () => {
+  const moduleSource = readProjectFile(
+    'node_modules/@dr.pogodin/react-native-fs/android/src/main/java/com/drpogodin/reactnativefs/ReactNativeFsModule.kt',
+  );
+
+  expect(moduleSource).toContain('val freeSpace: Long = stat.availableBytes');
+});
