@@ -6,3 +6,17 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Jest resolves the iOS implementation, which never calls a listener.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
+);
+
+// Completes each animation at once, so that no frame renders outside act().
+jest.mock('react-native/Libraries/Animated/AnimatedExports', () => {
+  const {
+    default: Platform,
+  } = require('react-native/Libraries/Utilities/Platform');
+  Platform.constants.isDisableAnimations = true;
+  return jest.requireActual('react-native/Libraries/Animated/AnimatedExports');
+});

@@ -10,9 +10,13 @@ import {NoticeBanner, type NoticeSeverity} from './NoticeBanner';
 
 const NO_ANIMATION: ToastAnimationConfig = {type: 'timing', duration: 0};
 
-type ToastParams = ToastConfigParams<{severity?: NoticeSeverity}>;
+type ToastParams = ToastConfigParams<{
+  severity?: NoticeSeverity;
+  toastId?: number;
+}>;
 
-// The library keeps a hidden toast mounted, where a screen reader would find it.
+// The library keeps a hidden toast mounted. `aria-hidden` keeps screen readers off
+// it, and `key` has a repeated message announced again.
 function renderToast({isVisible, text1, props, hide}: ToastParams) {
   if (!text1 || !props?.severity) {
     return null;
@@ -21,6 +25,7 @@ function renderToast({isVisible, text1, props, hide}: ToastParams) {
     <View aria-hidden={!isVisible} style={styles.container}>
       <View style={styles.shadow}>
         <NoticeBanner
+          key={props.toastId}
           severity={props.severity}
           message={text1}
           onDismiss={hide}
