@@ -1,0 +1,9 @@
+import type {KeyValueStore} from '@nativeModules/KeyValueStore';
+
+export function writeRecord(
+  store: KeyValueStore,
+  key: string,
+  record: unknown,
+): void {
+  store.set(key, JSON.stringify(record));
+}

@@ -1,0 +1,3 @@
+export function toIsoTimestamp(timeMs: number): string {
+  return new Date(timeMs).toISOString();
+}
