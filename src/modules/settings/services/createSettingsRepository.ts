@@ -1,0 +1,57 @@
+import {BehaviorSubject} from 'rxjs';
+import {z} from 'zod';
+import {readRecord} from '@helpers/storage/readRecord';
+import {writeRecord} from '@helpers/storage/writeRecord';
+import type {ValueObservable} from '@helpers/ValueObservable';
+import type {CrashSink} from '@nativeModules/CrashSink';
+import type {KeyValueStore} from '@nativeModules/KeyValueStore';
+import {
+  DEFAULT_SETTINGS,
+  settingsSchema,
+  type Settings,
+} from '../types/Settings';
+
+const SETTINGS_KEY = 'settings';
+const ONBOARDING_KEY = 'isOnboardingComplete';
+
+export interface SettingsRepository {
+  readonly settings$: ValueObservable<Settings>;
+  /** Throws, and changes nothing, if a value is invalid or the write fails. */
+  updateSettings(changes: Partial<Settings>): void;
+  /** True once the user has answered the first-launch Permission screen. */
+  isOnboardingComplete(): boolean;
+  completeOnboarding(): void;
+}
+
+export function createSettingsRepository(
+  store: KeyValueStore,
+  crashSink: CrashSink,
+): SettingsRepository {
+  const settings$ = new BehaviorSubject(readSettings(store, crashSink));
+  return {
+    settings$,
+    updateSettings(changes) {
+      const settings = settingsSchema.parse({...settings$.value, ...changes});
+      writeRecord(store, SETTINGS_KEY, settings);
+      settings$.next(settings);
+    },
+    isOnboardingComplete: () =>
+      readRecord(store, ONBOARDING_KEY, z.boolean(), crashSink) ?? false,
+    completeOnboarding: () => writeRecord(store, ONBOARDING_KEY, true),
+  };
+}
+
+/** An invalid field takes its default, and the valid fields keep their values. */
+function readSettings(store: KeyValueStore, crashSink: CrashSink): Settings {
+  const stored = readRecord(store, SETTINGS_KEY, z.looseObject({}), crashSink);
+  let settings = DEFAULT_SETTINGS;
+  for (const [field, value] of Object.entries(stored ?? {})) {
+    const result = settingsSchema.safeParse({...settings, [field]: value});
+    if (result.success) {
+      settings = result.data;
+    } else {
+      crashSink.report(new Error(`Stored setting ${field} is invalid`));
+    }
+  }
+  return settings;
+}
