@@ -1,0 +1,48 @@
+import {MEGABYTE} from '@modules/clips/helpers/storageLimits';
+import type {DeviceInfo} from '@nativeModules/DeviceInfo';
+
+const MIN_QUIET_MS = 10_000;
+const MAX_FOREGROUND_AGE_MS = 10 * 60_000;
+const MAX_CAPTURE_BYTES = 1000 * MEGABYTE;
+const MAX_STALLED_READING_COUNT = 30;
+const LOW_SPACE = {freeBytes: 60 * MEGABYTE, captureBytes: 5 * MEGABYTE};
+const CRITICAL_SPACE = {freeBytes: 10 * MEGABYTE, captureBytes: MEGABYTE};
+
+export interface RotationConditions {
+  platform: DeviceInfo['platform'];
+  isForeground: boolean;
+  captureAgeMs: number;
+  captureBytes: number;
+  stalledReadingCount: number;
+  freeBytes: number;
+  /** The time since the last loud sample, or 0 during an incident. */
+  quietMs: number;
+}
+
+/** Decides whether to replace the capture, which costs about 1 s of listening. */
+export function isRotationDue(conditions: RotationConditions): boolean {
+  const {platform, isForeground, captureAgeMs, captureBytes} = conditions;
+  if (isShortOfSpace(conditions, CRITICAL_SPACE)) {
+    return true;
+  }
+  // iOS cannot start a recording in the background.
+  if (platform === 'ios' && !isForeground) {
+    return false;
+  }
+  if (conditions.stalledReadingCount >= MAX_STALLED_READING_COUNT) {
+    return true;
+  }
+  return (
+    conditions.quietMs >= MIN_QUIET_MS &&
+    ((isForeground && captureAgeMs > MAX_FOREGROUND_AGE_MS) ||
+      captureBytes >= MAX_CAPTURE_BYTES ||
+      isShortOfSpace(conditions, LOW_SPACE))
+  );
+}
+
+function isShortOfSpace(
+  {freeBytes, captureBytes}: RotationConditions,
+  limits: typeof LOW_SPACE,
+): boolean {
+  return freeBytes < limits.freeBytes && captureBytes > limits.captureBytes;
+}

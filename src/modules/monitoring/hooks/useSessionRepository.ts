@@ -1,0 +1,5 @@
+import {createServiceContext} from '@hooks/createServiceContext';
+import type {SessionRepository} from '../services/createSessionRepository';
+
+export const [SessionRepositoryProvider, useSessionRepository] =
+  createServiceContext<SessionRepository>('SessionRepository');
