@@ -1,9 +1,9 @@
+import {toLevelDb} from '@modules/settings/helpers/toLevelDb';
 import type {Settings} from '@modules/settings/types/Settings';
 import type {CrashSink} from '@nativeModules/CrashSink';
 import type {NativeServices} from '@nativeModules/NativeServices';
 import {SILENCE_DBFS, type LevelSample} from '@nativeModules/Recorder';
 import {isRotationDue} from '../helpers/isRotationDue';
-import {toLevelDb} from '../helpers/toLevelDb';
 import type {Capture} from './createCapture';
 import type {CaptureManager} from './createCaptureManager';
 import type {ClipQueue} from './createClipQueue';
