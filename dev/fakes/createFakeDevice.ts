@@ -138,6 +138,7 @@ function createServices(state: DeviceState) {
      */
     kill: appProcess.kill,
     isAlive: appProcess.isAlive,
+    onOperation: appProcess.onOperation,
     setOperationHook: appProcess.setOperationHook,
   };
 }

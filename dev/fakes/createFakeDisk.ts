@@ -87,6 +87,7 @@ export function createFakeDisk() {
 
   return {
     exists,
+    isFile: (path: string) => files.has(path),
     assertDirectory,
     assertUnusedPath,
     makeDirectory,

@@ -17,12 +17,15 @@ export type FakeProcess = ReturnType<typeof createFakeProcess>;
 /** The lifetime of one launch of the app. */
 export function createFakeProcess() {
   const kills = createEmitter();
+  const operations = createEmitter<StorageOperation>();
   let isAlive = true;
   let operationHook: OperationHook | null = null;
 
   return {
     isAlive: () => isAlive,
     onKill: kills.subscribe,
+    /** Observes the operations without replacing the hook. */
+    onOperation: operations.subscribe,
     kill() {
       if (isAlive) {
         isAlive = false;
@@ -35,6 +38,7 @@ export function createFakeProcess() {
     /** Returns whether the operation may take effect. */
     beginOperation(operation: StorageOperation): boolean {
       if (isAlive) {
+        operations.emit(operation);
         operationHook?.(operation);
       }
       return isAlive;
