@@ -14,9 +14,7 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
 
 // Completes each animation at once, so that no frame renders outside act().
 jest.mock('react-native/Libraries/Animated/AnimatedExports', () => {
-  const {
-    default: Platform,
-  } = require('react-native/Libraries/Utilities/Platform');
+  const {Platform} = require('react-native');
   Platform.constants.isDisableAnimations = true;
   return jest.requireActual('react-native/Libraries/Animated/AnimatedExports');
 });

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Dialog} from 'react-native-paper';
+import {Modal} from 'react-native-paper';
 import Animated, {FadeIn} from 'react-native-reanimated';
+import {useAppTheme} from '@hooks/useAppTheme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {ModalPortal} from './ModalPortal';
@@ -34,6 +35,7 @@ export function ConfirmationDialog({
   onCancel,
 }: ConfirmationDialogProps) {
   const {t} = useTranslation();
+  const {background} = useAppTheme();
   const {height} = useWindowDimensions();
   if (!isVisible) {
     return null;
@@ -42,7 +44,16 @@ export function ConfirmationDialog({
   return (
     <ModalPortal>
       <Animated.View entering={ENTERING} style={StyleSheet.absoluteFill}>
-        <Dialog visible dismissable={!isPending} onDismiss={onCancel}>
+        {/* Paper's Dialog cannot translate the label of its backdrop. */}
+        <Modal
+          visible
+          dismissable={!isPending}
+          onDismiss={onCancel}
+          overlayAccessibilityLabel={t('common.actions.close')}
+          contentContainerStyle={[
+            styles.dialog,
+            {backgroundColor: background.card},
+          ]}>
           <View style={{maxHeight: height * MAX_HEIGHT_RATIO}}>
             <ScrollView
               alwaysBounceVertical={false}
@@ -71,14 +82,15 @@ export function ConfirmationDialog({
               </View>
             </ScrollView>
           </View>
-        </Dialog>
+        </Modal>
       </Animated.View>
     </ModalPortal>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {gap: 12, paddingHorizontal: 24, paddingBottom: 24},
+  dialog: {marginHorizontal: 24, borderRadius: 28},
+  content: {gap: 12, padding: 24},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 12},
   action: {flexGrow: 1, maxWidth: '100%', minHeight: 48},
 });

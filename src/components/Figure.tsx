@@ -23,6 +23,6 @@ export function Figure({label, align = 'start', ...measurement}: FigureProps) {
 }
 
 const styles = StyleSheet.create({
-  figure: {gap: 1},
+  figure: {gap: 2},
   alignedEnd: {alignItems: 'flex-end'},
 });

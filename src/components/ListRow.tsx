@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {RowText, type RowTextProps} from './RowText';
-import {Touchable} from './Touchable';
+import {TouchableRow} from './TouchableRow';
 
 interface ListRowProps extends RowTextProps {
   onPress: () => void;
@@ -19,11 +19,10 @@ export function ListRow({
   value,
 }: ListRowProps) {
   return (
-    <Touchable
+    <TouchableRow
       accessibilityLabel={value === undefined ? title : `${title}, ${value}`}
       accessibilityHint={description}
-      onPress={() => onPress()}
-      style={styles.row}>
+      onPress={() => onPress()}>
       {icon && <Icon name={icon} tone="brand" />}
       <RowText title={title} description={description} />
       {value !== undefined && (
@@ -32,16 +31,10 @@ export function ListRow({
         </AppText>
       )}
       <Icon name="chevron-right" tone="secondary" />
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 12,
-  },
   value: {maxWidth: '40%', marginRight: -8, textAlign: 'right'},
 });

@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {HEADER_HEIGHT} from '@styles/metrics';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+
+const MIN_WINDOW_WIDTH_FOR_LARGE_TITLE = 375;
 
 interface StackHeaderProps {
   title: string;
@@ -14,6 +16,9 @@ interface StackHeaderProps {
 export function StackHeader({title, actions}: StackHeaderProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {width} = useWindowDimensions();
+  const titleVariant =
+    width < MIN_WINDOW_WIDTH_FOR_LARGE_TITLE ? 'heading' : 'title';
   return (
     <View style={styles.header}>
       <IconButton
@@ -21,7 +26,7 @@ export function StackHeader({title, actions}: StackHeaderProps) {
         accessibilityLabel={t('common.actions.back')}
         onPress={() => navigation.goBack()}
       />
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText role="heading" variant={titleVariant} style={styles.title}>
         {title}
       </AppText>
       {actions}
@@ -33,10 +38,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
     minHeight: HEADER_HEIGHT,
     paddingHorizontal: 6,
     paddingVertical: 4,
   },
-  title: {flex: 1},
+  title: {flex: 1, marginLeft: 4},
 });

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {useAppTheme} from '@hooks/useAppTheme';
 import {RowText, type RowTextProps} from './RowText';
-import {Touchable} from './Touchable';
+import {TouchableRow} from './TouchableRow';
 
 const TRACK_WIDTH = 48;
 const TRACK_HEIGHT = 28;
@@ -32,13 +32,12 @@ export function SwitchRow({
   );
 
   return (
-    <Touchable
+    <TouchableRow
       role="switch"
       aria-checked={value}
       accessibilityLabel={title}
       accessibilityHint={description}
-      onPress={() => onValueChange(!value)}
-      style={styles.row}>
+      onPress={() => onValueChange(!value)}>
       <RowText title={title} description={description} />
       <View
         style={[
@@ -53,17 +52,11 @@ export function SwitchRow({
           ]}
         />
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 14,
-  },
   track: {
     width: TRACK_WIDTH,
     height: TRACK_HEIGHT,

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import {MIN_TOUCH_SIZE} from '@styles/metrics';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
 }

@@ -33,7 +33,6 @@ function createTheme(baseTheme: MD3Theme, tokens: ColorTokens): AppTheme {
       outline: border.control,
       outlineVariant: border.divider,
       backdrop: background.backdrop,
-      elevation: {...baseTheme.colors.elevation, level3: background.card},
     },
   };
 }

@@ -16,38 +16,38 @@ export const FONT_FAMILIES = {
 const {regular, medium, semiBold, bold} = FONT_FAMILIES;
 
 export const TEXT_VARIANTS = {
-  display: {fontFamily: bold, fontSize: 88, lineHeight: 96, letterSpacing: -3},
+  display: {fontFamily: bold, fontSize: 88, letterSpacing: -3},
   displaySmall: {
     fontFamily: bold,
     fontSize: 44,
-    lineHeight: 52,
     letterSpacing: -1,
   },
   largeTitle: {
     fontFamily: bold,
     fontSize: 32,
-    lineHeight: 40,
     letterSpacing: -0.6,
   },
-  title: {fontFamily: bold, fontSize: 22, lineHeight: 28},
+  title: {fontFamily: bold, fontSize: 22},
   modalTitle: {fontFamily: semiBold, fontSize: 20, lineHeight: 26},
   heading: {fontFamily: bold, fontSize: 18, lineHeight: 24},
   label: {fontFamily: medium, fontSize: 16, lineHeight: 22},
   body: {fontFamily: regular, fontSize: 16, lineHeight: 24},
   labelSmall: {fontFamily: medium, fontSize: 14, lineHeight: 20},
   bodySmall: {fontFamily: regular, fontSize: 14, lineHeight: 20},
-  // Nested in a number's text, so it inherits that line height.
   unit: {fontFamily: medium, fontSize: 13},
   captionMedium: {fontFamily: medium, fontSize: 12, lineHeight: 16},
   caption: {fontFamily: regular, fontSize: 12, lineHeight: 16},
-  axis: {fontFamily: regular, fontSize: 11, lineHeight: 14},
+  axis: {fontFamily: regular, fontSize: 11},
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const MAX_AXIS_FONT_SCALE = 1.3;
 
-/** Limits for text that is already large, or that labels a fixed geometry. */
+/**
+ * Limits for text that is already large, or that labels a fixed geometry. These
+ * variants set no `lineHeight`, which Android would scale past the limit.
+ */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.1,
   displaySmall: 1.3,
