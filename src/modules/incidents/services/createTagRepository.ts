@@ -29,7 +29,7 @@ export interface TagRepository {
   validateLabel(input: string, renamedTagId?: string): TagLabelError | null;
   /** addTag and renameTag throw if validateLabel returns an error. */
   addTag(input: string): Tag;
-  renameTag(id: string, input: string): void;
+  renameTag(id: string, input: string): Tag;
   /** Removes a custom tag from every incident, too. */
   deleteTag(id: string): void;
 }
@@ -102,9 +102,8 @@ export function createTagRepository({
     },
     renameTag(id, input) {
       const tag = getTag(id);
-      if (normalizeTagLabel(input) !== tag.label) {
-        saveTag(tag, input);
-      }
+      // Saving an unchanged built-in label would stop its translation.
+      return normalizeTagLabel(input) === tag.label ? tag : saveTag(tag, input);
     },
     deleteTag(id) {
       if (getTag(id).builtIn) {
