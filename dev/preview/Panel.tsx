@@ -154,7 +154,7 @@ export function Panel(props: Props) {
         {renderButton(
           'Load 500 incidents',
           controls => controls.loadSampleData('busyDay'),
-          'Yesterday has 500 incidents.',
+          'Added 500 incidents to yesterday.',
         )}
         {renderButton('Reset', async controls => {
           await controls.erase();

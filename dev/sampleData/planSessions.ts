@@ -99,10 +99,7 @@ function planNight(
     -nightIndex,
   ).getTime();
   const startMs = midnightMs - 2 * HOUR_MS + getMinutesMs(70);
-  const endMs = Math.min(
-    midnightMs + 6.5 * HOUR_MS + getMinutesMs(50),
-    nowMs - MINUTE_MS,
-  );
+  const endMs = midnightMs + 6.5 * HOUR_MS + getMinutesMs(50);
   const incidents = planIncidents(
     {startMs: startMs + 30 * MINUTE_MS, endMs},
     incidentCount,
@@ -115,7 +112,13 @@ function planNight(
     nightIndex === INTERRUPTED_NIGHT_INDEX
       ? {startMs: startMs + 8 * MINUTE_MS, endMs: startMs + 27 * MINUTE_MS}
       : undefined;
-  return {startMs, endMs, incidents, interruption};
+  // Before the morning, last night's session ends at the current time.
+  return {
+    startMs,
+    endMs: Math.min(endMs, nowMs),
+    incidents: incidents.filter(plan => plan.startMs + MINUTE_MS < nowMs),
+    interruption,
+  };
 }
 
 function getAudioState(
