@@ -1,0 +1,4 @@
+export function createFakeCrashSink() {
+  const errors = [];
+  return {errors, report: error => errors.push(error)};
+}
