@@ -11,6 +11,6 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|mediabunny)/)',
   ],
 };
