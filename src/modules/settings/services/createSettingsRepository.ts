@@ -1,5 +1,6 @@
 import {BehaviorSubject} from 'rxjs';
 import {z} from 'zod';
+import {runAndReport} from '@helpers/runAndReport';
 import {readRecord} from '@helpers/storage/readRecord';
 import {writeRecord} from '@helpers/storage/writeRecord';
 import type {ValueObservable} from '@helpers/ValueObservable';
@@ -27,7 +28,9 @@ export function createSettingsRepository(
   store: KeyValueStore,
   crashSink: CrashSink,
 ): SettingsRepository {
-  const settings$ = new BehaviorSubject(readSettings(store, crashSink));
+  const settings$ = new BehaviorSubject(DEFAULT_SETTINGS);
+  // This runs at launch, before an error boundary exists.
+  runAndReport(crashSink, () => settings$.next(readSettings(store, crashSink)));
   return {
     settings$,
     updateSettings(changes) {
