@@ -4,6 +4,8 @@ import type {PreviewOptions} from '../../dev/preview/previewOptions';
 
 /** The first load waits for Metro to build the bundle. */
 const LOAD_TIMEOUT_MS = 300_000;
+const RENDER_TIMEOUT_MS = 60_000;
+const POLL_INTERVAL_MS = 50;
 
 export interface AppOptions extends Partial<PreviewOptions> {
   viewport?: {width: number; height: number};
@@ -63,9 +65,13 @@ export async function openApp(
   async function loadApp() {
     const url = createAppUrl(previewUrl, previewOptions);
     await page.goto(url, {timeout: LOAD_TIMEOUT_MS});
+    const deadlineMs = Date.now() + RENDER_TIMEOUT_MS;
     while (!(await page.evaluate(hasRendered))) {
       throwPageErrors();
-      await page.waitForTimeout(50);
+      if (Date.now() > deadlineMs) {
+        throw new Error(`${url} did not render within ${RENDER_TIMEOUT_MS} ms`);
+      }
+      await page.waitForTimeout(POLL_INTERVAL_MS);
     }
   }
 
