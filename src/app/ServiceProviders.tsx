@@ -8,6 +8,7 @@ import {IncidentRepositoryProvider} from '@modules/incidents/hooks/useIncidentRe
 import {TagRepositoryProvider} from '@modules/incidents/hooks/useTagRepository';
 import {MonitoringControllerProvider} from '@modules/monitoring/hooks/useMonitoringController';
 import {SessionRepositoryProvider} from '@modules/monitoring/hooks/useSessionRepository';
+import {PlaybackControllerProvider} from '@modules/playback/hooks/usePlaybackController';
 import {SettingsRepositoryProvider} from '@modules/settings/hooks/useSettingsRepository';
 import type {AppServices} from './createAppServices';
 
@@ -28,7 +29,10 @@ export function ServiceProviders({
                       value={services.sessionRepository}>
                       <MonitoringControllerProvider
                         value={services.monitoringController}>
-                        {children}
+                        <PlaybackControllerProvider
+                          value={services.playbackController}>
+                          {children}
+                        </PlaybackControllerProvider>
                       </MonitoringControllerProvider>
                     </SessionRepositoryProvider>
                   </TagRepositoryProvider>

@@ -29,6 +29,8 @@ import {
 } from '@modules/monitoring/services/createSessionRepository';
 import type {MonitoringController} from '@modules/monitoring/types/MonitoringController';
 import {SESSIONS_QUERY_KEY} from '@modules/monitoring/types/queryKeys';
+import {createPlaybackController} from '@modules/playback/services/createPlaybackController';
+import type {PlaybackController} from '@modules/playback/types/PlaybackController';
 import {
   createSettingsRepository,
   type SettingsRepository,
@@ -46,6 +48,7 @@ export interface AppServices {
   i18n: I18n;
   incidentRepository: IncidentRepository;
   monitoringController: MonitoringController;
+  playbackController: PlaybackController;
   queryClient: QueryClient;
   sessionRepository: SessionRepository;
   settingsRepository: SettingsRepository;
@@ -104,6 +107,12 @@ export function createAppServices(native: NativeServices): AppServices {
     i18n,
     crashSink,
   });
+  const playbackController = createPlaybackController({
+    native,
+    audioFiles,
+    monitoringController,
+    crashSink,
+  });
   const queryClient = createQueryClient({
     changesByQueryKey: {
       [INCIDENTS_QUERY_KEY]: incidentRepository.changes$,
@@ -121,6 +130,7 @@ export function createAppServices(native: NativeServices): AppServices {
     i18n,
     incidentRepository,
     monitoringController,
+    playbackController,
     queryClient,
     sessionRepository,
     settingsRepository,

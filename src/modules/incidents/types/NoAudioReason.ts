@@ -1,0 +1,7 @@
+import type {Incident} from './Incident';
+
+export type NoAudioReason =
+  | NonNullable<Incident['audioUnavailableReason']>
+  | 'deleted'
+  | 'missing'
+  | 'unreadable';

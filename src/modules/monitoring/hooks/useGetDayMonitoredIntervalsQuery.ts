@@ -1,0 +1,54 @@
+import {useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {
+  combineLatest,
+  distinctUntilChanged,
+  EMPTY,
+  Observable,
+  switchMap,
+} from 'rxjs';
+import type {LocalDate} from '@helpers/localDate';
+import {useNativeServices} from '@hooks/useNativeServices';
+import {SESSIONS_QUERY_KEY} from '../types/queryKeys';
+import {useMonitoringController} from './useMonitoringController';
+import {useSessionRepository} from './useSessionRepository';
+
+const REFETCH_INTERVAL_MS = 5000;
+
+/** A running session emits no change, so it is polled while the result is on screen. */
+export function useGetDayMonitoredIntervalsQuery(
+  date: LocalDate,
+  isVisible: boolean,
+) {
+  const {appLifecycle, clock} = useNativeServices();
+  const {status$} = useMonitoringController();
+  const sessionRepository = useSessionRepository();
+  const query = useQuery({
+    queryKey: [SESSIONS_QUERY_KEY, 'dayMonitoredIntervals', date],
+    queryFn: () =>
+      sessionRepository.listMonitoredIntervals({from: date, to: date}),
+  });
+
+  const {refetch} = query;
+  useEffect(() => {
+    if (!isVisible) {
+      return undefined;
+    }
+    const poll$ = new Observable<void>(subscriber => {
+      subscriber.next();
+      return clock.startInterval(() => subscriber.next(), REFETCH_INTERVAL_MS);
+    });
+    const subscription = combineLatest(
+      [appLifecycle.isForeground$, status$],
+      (isForeground, {phase}) => isForeground && phase !== 'idle',
+    )
+      .pipe(
+        distinctUntilChanged(),
+        switchMap(isPolling => (isPolling ? poll$ : EMPTY)),
+      )
+      .subscribe(() => refetch());
+    return () => subscription.unsubscribe();
+  }, [appLifecycle, clock, isVisible, refetch, status$]);
+
+  return query;
+}

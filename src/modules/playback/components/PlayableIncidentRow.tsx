@@ -1,0 +1,26 @@
+import {memo} from 'react';
+import {
+  IncidentRow,
+  type IncidentRowProps,
+} from '@modules/incidents/components/IncidentRow';
+import {useIncidentAudio} from '../hooks/useIncidentAudio';
+import {PlayButton} from './PlayButton';
+import {ProgressRing} from './ProgressRing';
+
+export const PlayableIncidentRow = memo(function PlayableIncidentRowView(
+  props: Pick<IncidentRowProps, 'incident' | 'tags' | 'onPress'>,
+) {
+  const audio = useIncidentAudio(props.incident);
+  return (
+    <IncidentRow
+      {...props}
+      noAudioReason={audio.noAudioReason}
+      leading={
+        <>
+          {audio.clip && <ProgressRing clip={audio.clip} />}
+          <PlayButton incident={props.incident} audio={audio} />
+        </>
+      }
+    />
+  );
+});

@@ -1,0 +1,5 @@
+import {createServiceContext} from '@hooks/createServiceContext';
+import type {PlaybackController} from '../types/PlaybackController';
+
+export const [PlaybackControllerProvider, usePlaybackController] =
+  createServiceContext<PlaybackController>('PlaybackController');
