@@ -71,6 +71,11 @@ function bindServices(device, services) {
       device.appLifecycle.setForeground(false);
       device.clock.setTimersSuspended(true);
     },
-    relaunch: () => launchServices({device: device.relaunch()}),
+    /** A forced close and a new launch. `prepareDevice` runs in between. */
+    relaunch(prepareDevice = _device => undefined) {
+      const nextDevice = device.relaunch();
+      prepareDevice(nextDevice);
+      return launchServices({device: nextDevice});
+    },
   };
 }

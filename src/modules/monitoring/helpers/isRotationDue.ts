@@ -2,7 +2,7 @@ import {MEGABYTE} from '@modules/clips/helpers/storageLimits';
 import type {DeviceInfo} from '@nativeModules/DeviceInfo';
 
 const MIN_QUIET_MS = 10_000;
-const MAX_FOREGROUND_AGE_MS = 10 * 60_000;
+const MAX_FOREGROUND_DURATION_MS = 10 * 60_000;
 const MAX_CAPTURE_BYTES = 1000 * MEGABYTE;
 const MAX_STALLED_READING_COUNT = 30;
 const LOW_SPACE = {freeBytes: 60 * MEGABYTE, captureBytes: 5 * MEGABYTE};
@@ -11,7 +11,7 @@ const CRITICAL_SPACE = {freeBytes: 10 * MEGABYTE, captureBytes: MEGABYTE};
 export interface RotationConditions {
   platform: DeviceInfo['platform'];
   isForeground: boolean;
-  captureAgeMs: number;
+  captureDurationMs: number;
   captureBytes: number;
   stalledReadingCount: number;
   freeBytes: number;
@@ -21,7 +21,7 @@ export interface RotationConditions {
 
 /** Decides whether to replace the capture, which costs about 1 s of listening. */
 export function isRotationDue(conditions: RotationConditions): boolean {
-  const {platform, isForeground, captureAgeMs, captureBytes} = conditions;
+  const {platform, isForeground, captureDurationMs, captureBytes} = conditions;
   if (isShortOfSpace(conditions, CRITICAL_SPACE)) {
     return true;
   }
@@ -34,7 +34,7 @@ export function isRotationDue(conditions: RotationConditions): boolean {
   }
   return (
     conditions.quietMs >= MIN_QUIET_MS &&
-    ((isForeground && captureAgeMs > MAX_FOREGROUND_AGE_MS) ||
+    ((isForeground && captureDurationMs > MAX_FOREGROUND_DURATION_MS) ||
       captureBytes >= MAX_CAPTURE_BYTES ||
       isShortOfSpace(conditions, LOW_SPACE))
   );

@@ -1,3 +1,4 @@
+import {FRAME_DURATION_MS} from '@modules/clips/helpers/parseAdtsFrames';
 import {toLevelDb} from '@modules/settings/helpers/toLevelDb';
 import type {Settings} from '@modules/settings/types/Settings';
 import type {CrashSink} from '@nativeModules/CrashSink';
@@ -59,15 +60,16 @@ export function createSampleProcessor({
     }
   }
 
-  function checkRotation(capture: Capture, nowMs: number) {
+  function checkRotation(capture: Capture) {
+    const {frameIndex, byteOffset} = capture.cursor.getLocation();
     // On iOS, stopping the recorder would also silence the clip that is playing.
     const isDue =
       !liveSession.isPlaybackActive() &&
       isRotationDue({
         platform: deviceInfo.platform,
         isForeground: appLifecycle.isForeground$.getValue(),
-        captureAgeMs: nowMs - capture.sampleClock.getAnchorMs(),
-        captureBytes: capture.cursor.getLocation().byteOffset,
+        captureDurationMs: frameIndex * FRAME_DURATION_MS,
+        captureBytes: byteOffset,
         stalledReadingCount: capture.cursor.getStalledReadingCount(),
         freeBytes: storageWatcher.getFreeBytes(),
         quietMs: liveSession.getQuietMs(),
@@ -78,13 +80,13 @@ export function createSampleProcessor({
   }
 
   /** Runs about once a second. */
-  function runPeriodicWork(capture: Capture, nowMs: number) {
+  function runPeriodicWork(capture: Capture) {
     capture.cursor.advance().then(extractWaitingClips, crashSink.report);
     tickCount += 1;
     if (tickCount % TICKS_PER_STORAGE_CHECK === 0) {
       storageWatcher.refresh();
     }
-    checkRotation(capture, nowMs);
+    checkRotation(capture);
   }
 
   function processSample(
@@ -112,7 +114,7 @@ export function createSampleProcessor({
     const correction = capture.sampleClock.takeCorrection(nowMs);
     if (correction) {
       correctClock(capture, correction);
-      runPeriodicWork(capture, nowMs);
+      runPeriodicWork(capture);
     }
   }
 
