@@ -8,8 +8,8 @@ export interface ScenarioContext {
   /** Translates into the language of the variant. */
   t: TFunction;
   /**
-   * The buttons whose accessible name contains the translation of `key`. Tabs
-   * and list rows are buttons too.
+   * The buttons and list rows whose accessible name contains the translation of
+   * `key`, and the tab of that name.
    */
   getButton(key: ParseKeys, values?: Record<string, string | number>): Locator;
   /** Clicks the last match of getButton, which is the one in an open sheet. */

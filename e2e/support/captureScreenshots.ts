@@ -49,8 +49,12 @@ function createScenarioContext(
   language: Language,
 ): ScenarioContext {
   const {t} = createI18n(language);
-  const getButton: ScenarioContext['getButton'] = (key, values) =>
-    page.getByRole('button', {name: t(key, {...values})});
+  const getButton: ScenarioContext['getButton'] = (key, values) => {
+    const name = t(key, {...values});
+    return page
+      .getByRole('button', {name})
+      .or(page.getByRole('tab', {name, exact: true}));
+  };
   return {
     page,
     relaunch,
