@@ -1,6 +1,11 @@
 import Slider from '@react-native-community/slider';
 import {useState} from 'react';
-import {StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+} from 'react-native';
 import {clamp} from '@helpers/clamp';
 import {useAppTheme} from '@hooks/useAppTheme';
 import {MIN_TOUCH_SIZE} from '@styles/metrics';
@@ -88,5 +93,11 @@ export function AppSlider({
 }
 
 const styles = StyleSheet.create({
-  slider: {height: MIN_TOUCH_SIZE},
+  // The library styles only a wrapper. As a row, it stretches Android's thin
+  // SeekBar to the touch size; the iOS control has a fixed height.
+  slider: {
+    flexDirection: 'row',
+    alignItems: Platform.OS === 'ios' ? 'center' : 'stretch',
+    height: MIN_TOUCH_SIZE,
+  },
 });

@@ -1,4 +1,5 @@
-import {useForm} from 'react-hook-form';
+import {useEffect} from 'react';
+import {useForm, useWatch, type ResolverResult} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/Button';
 import {FormTextInput} from '@components/FormTextInput';
@@ -13,16 +14,23 @@ interface TagFormValues {
 interface TagFormProps {
   /** The tag to rename. Without it, the form adds a tag. */
   tag?: Tag;
+  defaultLabel: string;
+  onLabelChange: (label: string) => void;
   onSaved: (tag: Tag) => void;
 }
 
-export function TagForm({tag, onSaved}: TagFormProps) {
+export function TagForm({
+  tag,
+  defaultLabel,
+  onLabelChange,
+  onSaved,
+}: TagFormProps) {
   const {t} = useTranslation();
   const tagRepository = useTagRepository();
   const saveTag = useSaveTagMutation(tag?.id);
   const {control, handleSubmit, setError} = useForm<TagFormValues>({
-    defaultValues: {label: tag?.label ?? ''},
-    resolver(values) {
+    defaultValues: {label: defaultLabel},
+    resolver(values): ResolverResult<TagFormValues> {
       const type = tagRepository.validateLabel(values.label, tag?.id);
       if (type === null) {
         return {values, errors: {}};
@@ -33,6 +41,9 @@ export function TagForm({tag, onSaved}: TagFormProps) {
       return {values: {}, errors: {label: {type, message}}};
     },
   });
+
+  const draftLabel = useWatch({control, name: 'label'});
+  useEffect(() => onLabelChange(draftLabel), [draftLabel, onLabelChange]);
 
   const submitForm = handleSubmit(({label}) =>
     saveTag.mutate(label, {

@@ -1,0 +1,9 @@
+import {useMutation} from '@tanstack/react-query';
+import {useTagRepository} from './useTagRepository';
+
+export function useDeleteTagMutation() {
+  const tagRepository = useTagRepository();
+  return useMutation({
+    mutationFn: async (tagId: string) => tagRepository.deleteTag(tagId),
+  });
+}
