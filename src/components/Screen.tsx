@@ -1,5 +1,5 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactNode} from 'react';
+import {useContext, type ReactNode, type Ref} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -21,6 +21,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pass false when the child is a list that scrolls and pads itself. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -28,6 +29,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  scrollViewRef,
   children,
 }: ScreenProps) {
   const {background} = useAppTheme();
@@ -58,6 +60,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           automaticallyAdjustKeyboardInsets
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
