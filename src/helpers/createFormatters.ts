@@ -18,6 +18,10 @@ export interface Formatters {
   formatDateTime(time: Time, today: LocalDate): string;
   /** "14 Dec 2026" */
   formatDate(date: LocalDate): string;
+  /** "Mon, 14 December 2026" */
+  formatFullDate(date: LocalDate): string;
+  /** "Mon 14" */
+  formatDayOfMonth(date: LocalDate): string;
   /** "January 2027" */
   formatMonth(date: LocalDate): string;
   /** "23:21" */
@@ -63,6 +67,10 @@ export function createFormatters(i18n: I18n): Formatters {
       return format(time, pattern, {locale});
     },
     formatDate: date => formatLocalDate(date, t('common.datePatterns.date')),
+    formatFullDate: date =>
+      formatLocalDate(date, t('common.datePatterns.dayHeadingWithYear')),
+    formatDayOfMonth: date =>
+      formatLocalDate(date, t('common.datePatterns.dayOfMonth')),
     formatMonth: date => formatLocalDate(date, t('common.datePatterns.month')),
     formatTime: time => format(time, 'HH:mm'),
     formatTimeWithSeconds: time => format(time, 'HH:mm:ss'),
