@@ -1,0 +1,88 @@
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {AppText} from '@components/AppText';
+import {Icon} from '@components/Icon';
+import {Touchable} from '@components/Touchable';
+import type {LocalDate} from '@helpers/localDate';
+import {useAppTheme} from '@hooks/useAppTheme';
+import {useFormatters} from '@hooks/useFormatters';
+import {CONTROL_RADIUS} from '@styles/metrics';
+import {DatePrompt} from './DatePrompt';
+
+/** Two fields stack when they are narrower than this, times the font scale. */
+const MIN_WIDTH = 120;
+const MIN_WINDOW_WIDTH_FOR_LARGE_VALUE = 375;
+
+interface DateFieldProps {
+  label: string;
+  pickerTitle: string;
+  date: LocalDate;
+  maximumDate: LocalDate;
+  onChange: (date: LocalDate) => void;
+}
+
+export function DateField({
+  label,
+  pickerTitle,
+  date,
+  maximumDate,
+  onChange,
+}: DateFieldProps) {
+  const {border} = useAppTheme();
+  const {formatDate} = useFormatters();
+  const {width, fontScale} = useWindowDimensions();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isCompact = width < MIN_WINDOW_WIDTH_FOR_LARGE_VALUE;
+
+  return (
+    <View style={[styles.column, {flexBasis: MIN_WIDTH * fontScale}]}>
+      <Touchable
+        accessibilityLabel={`${label}, ${formatDate(date)}`}
+        onPress={() => setIsPickerOpen(true)}
+        style={[
+          styles.field,
+          isCompact && styles.compactField,
+          {borderColor: border.divider},
+        ]}>
+        <View style={styles.labelRow}>
+          <AppText variant="caption" tone="secondary">
+            {label}
+          </AppText>
+          <Icon name="calendar-outline" size={18} tone="secondary" />
+        </View>
+        <AppText variant={isCompact ? 'labelSmall' : 'label'}>
+          {formatDate(date)}
+        </AppText>
+      </Touchable>
+      {isPickerOpen && (
+        <DatePrompt
+          title={pickerTitle}
+          initialDate={date}
+          maximumDate={maximumDate}
+          onConfirm={selectedDate => {
+            setIsPickerOpen(false);
+            onChange(selectedDate);
+          }}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {flexGrow: 1},
+  field: {
+    flexGrow: 1,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderWidth: 1,
+    borderRadius: CONTROL_RADIUS,
+  },
+  compactField: {paddingHorizontal: 8},
+  labelRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

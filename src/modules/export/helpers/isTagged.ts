@@ -1,0 +1,5 @@
+import type {Incident} from '@modules/incidents/types/Incident';
+
+export function isTagged(incident: Incident): boolean {
+  return incident.tagIds.length > 0;
+}

@@ -1,0 +1,31 @@
+import type {ExportSelection} from '../types/ExportLog';
+import {useExportArchiveMutation} from './useExportArchiveMutation';
+import {useExportWorkbookMutation} from './useExportWorkbookMutation';
+
+export type ExportActionsState = ReturnType<typeof useExportActions>;
+
+/** Combines both exports, so that only the latest one's result is shown. */
+export function useExportActions(selection: ExportSelection) {
+  const workbook = useExportWorkbookMutation();
+  const archive = useExportArchiveMutation();
+
+  function clearResult() {
+    workbook.reset();
+    archive.reset();
+  }
+
+  return {
+    workbook,
+    archive,
+    missingBytes: workbook.missingBytes ?? archive.missingBytes,
+    clearResult,
+    exportWorkbook() {
+      archive.reset();
+      workbook.start(selection);
+    },
+    exportArchive() {
+      workbook.reset();
+      archive.start(selection);
+    },
+  };
+}
