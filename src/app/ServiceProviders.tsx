@@ -5,6 +5,7 @@ import {CrashSinkProvider} from '@hooks/useCrashSink';
 import {NativeServicesProvider} from '@hooks/useNativeServices';
 import {AudioFilesProvider} from '@modules/clips/hooks/useAudioFiles';
 import {IncidentRepositoryProvider} from '@modules/incidents/hooks/useIncidentRepository';
+import {NoteDraftsProvider} from '@modules/incidents/hooks/useNoteDrafts';
 import {TagRepositoryProvider} from '@modules/incidents/hooks/useTagRepository';
 import {MonitoringControllerProvider} from '@modules/monitoring/hooks/useMonitoringController';
 import {SessionRepositoryProvider} from '@modules/monitoring/hooks/useSessionRepository';
@@ -31,7 +32,9 @@ export function ServiceProviders({
                         value={services.monitoringController}>
                         <PlaybackControllerProvider
                           value={services.playbackController}>
-                          {children}
+                          <NoteDraftsProvider value={services.noteDrafts}>
+                            {children}
+                          </NoteDraftsProvider>
                         </PlaybackControllerProvider>
                       </MonitoringControllerProvider>
                     </SessionRepositoryProvider>

@@ -15,6 +15,10 @@ import {
   type IncidentRepository,
 } from '@modules/incidents/services/createIncidentRepository';
 import {
+  createNoteDrafts,
+  type NoteDrafts,
+} from '@modules/incidents/services/createNoteDrafts';
+import {
   createTagRepository,
   type TagRepository,
 } from '@modules/incidents/services/createTagRepository';
@@ -48,6 +52,7 @@ export interface AppServices {
   i18n: I18n;
   incidentRepository: IncidentRepository;
   monitoringController: MonitoringController;
+  noteDrafts: NoteDrafts;
   playbackController: PlaybackController;
   queryClient: QueryClient;
   sessionRepository: SessionRepository;
@@ -97,6 +102,7 @@ export function createAppServices(native: NativeServices): AppServices {
     i18n,
     crashSink,
   });
+  const noteDrafts = createNoteDrafts({native, incidentRepository, crashSink});
   const sessionRepository = createSessionRepository({stores, clock, crashSink});
   const monitoringController = createMonitoringController({
     native,
@@ -130,6 +136,7 @@ export function createAppServices(native: NativeServices): AppServices {
     i18n,
     incidentRepository,
     monitoringController,
+    noteDrafts,
     playbackController,
     queryClient,
     sessionRepository,
