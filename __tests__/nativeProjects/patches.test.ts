@@ -23,3 +23,14 @@ test('Android free space excludes reserved blocks', () => {
 
   expect(moduleSource).toContain('val freeSpace: Long = stat.availableBytes');
 });
+
+test('the Android meter is timed by a monotonic clock', () => {
+  const kotlinSource = readProjectFile(
+    'node_modules/react-native-nitro-sound/android/src/main/java/com/margelo/nitro/audiorecorderplayer/Sound.kt',
+  );
+
+  expect(kotlinSource).toContain('recordTimer?.scheduleWithFixedDelay(');
+  expect(kotlinSource).toContain(
+    'val now = android.os.SystemClock.elapsedRealtime()',
+  );
+});
