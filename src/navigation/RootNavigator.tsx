@@ -6,6 +6,7 @@ import {useAppTheme} from '@hooks/useAppTheme';
 import {createNavigationTheme} from './createNavigationTheme';
 import type {RootStackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
+import {useInitialRouteName} from './useInitialRouteName';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -14,10 +15,15 @@ export function RootNavigator() {
   const theme = useAppTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isMotionReduced = useReducedMotion();
+  const initialRouteName = useInitialRouteName();
+  if (initialRouteName === undefined) {
+    return null;
+  }
 
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator
+        initialRouteName={initialRouteName}
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? 'fade' : 'default',

@@ -5,6 +5,8 @@ import type {
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {LocalDate} from '@helpers/localDate';
+import type {RecorderPurpose} from '@modules/monitoring/hooks/useStartRecorderMutation';
+import type {StartFailure} from '@modules/monitoring/types/MonitoringStatus';
 
 export type TabParamList = {
   Monitor: undefined;
@@ -16,13 +18,9 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   IncidentDetail: {incidentId: string};
   Export: undefined;
+  /** With `failedStart`, it explains the failure instead of asking for access. */
   Permission:
-    | {
-        startFailure?:
-          | 'microphoneUnavailable'
-          | 'storageUnavailable'
-          | 'backgroundServiceFailed';
-      }
+    | {failedStart?: {failure: StartFailure; purpose: RecorderPurpose}}
     | undefined;
 };
 

@@ -1,8 +1,60 @@
 import {useTranslation} from 'react-i18next';
 import {Screen} from '@components/Screen';
 import {TabHeader} from '@components/TabHeader';
+import type {LocalDate} from '@helpers/localDate';
+import {IdleCard} from '@modules/monitoring/components/IdleCard';
+import {LevelCard} from '@modules/monitoring/components/LevelCard';
+import {MonitoringNoticeBanner} from '@modules/monitoring/components/MonitoringNoticeBanner';
+import {PauseBanner} from '@modules/monitoring/components/PauseBanner';
+import {StartStopButton} from '@modules/monitoring/components/StartStopButton';
+import {StatusChip} from '@modules/monitoring/components/StatusChip';
+import {StorageBanner} from '@modules/monitoring/components/StorageBanner';
+import {SuggestionSheet} from '@modules/monitoring/components/SuggestionSheet';
+import {TodayCountCard} from '@modules/monitoring/components/TodayCountCard';
+import {useNotificationPrompt} from '@modules/monitoring/hooks/useNotificationPrompt';
+import {useStartRecorderMutation} from '@modules/monitoring/hooks/useStartRecorderMutation';
+import {UnreachableThresholdNotice} from '@modules/settings/components/UnreachableThresholdNotice';
+import type {TabScreenProps} from '@navigation/routes';
 
-export function MonitorScreen() {
+export function MonitorScreen({navigation}: TabScreenProps<'Monitor'>) {
   const {t} = useTranslation();
-  return <Screen header={<TabHeader title={t('common.screens.monitor')} />} />;
+  useNotificationPrompt();
+  const {mutate: startRecorder} = useStartRecorderMutation(
+    (result, purpose) => {
+      if (result.outcome === 'permissionMissing') {
+        navigation.navigate('Permission');
+      } else if (result.outcome === 'failed') {
+        navigation.navigate('Permission', {
+          failedStart: {failure: result.failure, purpose},
+        });
+      }
+    },
+  );
+
+  const startSession = () => startRecorder('session');
+  const startSuggestion = () => startRecorder('suggestion');
+  const openTimeline = (date?: LocalDate) =>
+    navigation.navigate('Timeline', {date});
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t('common.screens.monitor')}
+          trailing={<StatusChip />}
+        />
+      }
+      footer={<StartStopButton onStart={startSession} />}>
+      <PauseBanner onResume={startSession} />
+      <MonitoringNoticeBanner
+        onRequestAccess={() => navigation.navigate('Permission')}
+      />
+      <StorageBanner onManageStorage={() => navigation.navigate('Settings')} />
+      <UnreachableThresholdNotice />
+      <LevelCard onSuggest={startSuggestion} />
+      <IdleCard onOpenDate={openTimeline} />
+      <TodayCountCard onPress={() => openTimeline()} />
+      <SuggestionSheet onRetry={startSuggestion} />
+    </Screen>
+  );
 }

@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/Button';
+import {ConcentricIcon} from '@components/ConcentricIcon';
+import {useAnnouncement} from '@hooks/useAnnouncement';
+import {SuggestionMessage} from './SuggestionMessage';
+
+interface SuggestionFailureProps {
+  onRetry: () => void;
+}
+
+export function SuggestionFailure({onRetry}: SuggestionFailureProps) {
+  const {t} = useTranslation();
+  const title = t('monitor.suggestion.failed.title');
+  useAnnouncement(title);
+  return (
+    <>
+      <SuggestionMessage
+        figure={<ConcentricIcon name="microphone-off" tone="error" />}
+        title={title}
+        description={t('monitor.suggestion.failed.description')}
+      />
+      <Button label={t('common.actions.retry')} onPress={onRetry} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import {useCallback} from 'react';
+import {runAndReport} from '@helpers/runAndReport';
+import {useCrashSink} from '@hooks/useCrashSink';
+import {useSettingsRepository} from '@modules/settings/hooks/useSettingsRepository';
+
+/** After a failed write, the Permission screen merely appears once more. */
+export function useCompleteOnboarding(): () => void {
+  const settingsRepository = useSettingsRepository();
+  const crashSink = useCrashSink();
+  return useCallback(() => {
+    runAndReport(crashSink, settingsRepository.completeOnboarding);
+  }, [crashSink, settingsRepository]);
+}
