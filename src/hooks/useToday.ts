@@ -1,6 +1,7 @@
 import {useCallback, useSyncExternalStore} from 'react';
-import {EMPTY, Observable, switchMap} from 'rxjs';
+import {EMPTY, switchMap} from 'rxjs';
 import {toLocalDate, type LocalDate} from '@helpers/localDate';
+import {observeInterval} from '@helpers/observeInterval';
 import {useNativeServices} from './useNativeServices';
 
 // A timeout set for midnight would miss a change of the clock or the time zone.
@@ -11,10 +12,7 @@ export function useToday(): LocalDate {
   const {appLifecycle, clock} = useNativeServices();
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const poll$ = new Observable<void>(subscriber => {
-        subscriber.next();
-        return clock.startInterval(() => subscriber.next(), POLL_INTERVAL_MS);
-      });
+      const poll$ = observeInterval(clock, POLL_INTERVAL_MS);
       const subscription = appLifecycle.isForeground$
         .pipe(switchMap(isForeground => (isForeground ? poll$ : EMPTY)))
         .subscribe(onChange);

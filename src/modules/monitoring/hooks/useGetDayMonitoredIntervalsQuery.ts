@@ -1,13 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {
-  combineLatest,
-  distinctUntilChanged,
-  EMPTY,
-  Observable,
-  switchMap,
-} from 'rxjs';
+import {combineLatest, distinctUntilChanged, EMPTY, switchMap} from 'rxjs';
 import type {LocalDate} from '@helpers/localDate';
+import {observeInterval} from '@helpers/observeInterval';
 import {useNativeServices} from '@hooks/useNativeServices';
 import {SESSIONS_QUERY_KEY} from '../types/queryKeys';
 import {useMonitoringController} from './useMonitoringController';
@@ -34,10 +29,7 @@ export function useGetDayMonitoredIntervalsQuery(
     if (!isVisible) {
       return undefined;
     }
-    const poll$ = new Observable<void>(subscriber => {
-      subscriber.next();
-      return clock.startInterval(() => subscriber.next(), REFETCH_INTERVAL_MS);
-    });
+    const poll$ = observeInterval(clock, REFETCH_INTERVAL_MS);
     const subscription = combineLatest(
       [appLifecycle.isForeground$, status$],
       (isForeground, {phase}) => isForeground && phase !== 'idle',
