@@ -21,7 +21,7 @@ const DISCARDING_SINK: CrashSink = {report: () => undefined};
 
 export interface CrashQueue extends CrashSink {
   readonly reportAdded$: Observable<void>;
-  /** Oldest first. */
+  /** Oldest first. Empty while disabled, even if the store could not be cleared. */
   listReports(): CrashReport[];
   removeReport(id: string): void;
   /** Disabling empties the queue. */
@@ -47,6 +47,9 @@ export function createCrashQueue({
   let isQueueEnabled = true;
 
   function listReports(): CrashReport[] {
+    if (!isQueueEnabled) {
+      return [];
+    }
     return readRecord(store, QUEUE_KEY, queueSchema, DISCARDING_SINK) ?? [];
   }
 
@@ -83,6 +86,7 @@ export function createCrashQueue({
     setEnabled(isEnabled) {
       isQueueEnabled = isEnabled;
       if (!isEnabled) {
+        reportedErrors.clear();
         runAndReport(DISCARDING_SINK, () => store.remove(QUEUE_KEY));
       }
     },

@@ -37,9 +37,14 @@ export function PrivacySection({hasCrashReportUrl}: PrivacySectionProps) {
       <Divider />
       <SwitchRow
         title={t('settings.privacy.crashReports.title')}
-        description={`${deliveryText} ${t('settings.privacy.crashReports.description')}`}
+        description={deliveryText}
         value={crashReporting}
         onValueChange={value => updateSettings({crashReporting: value})}
+      />
+      <InfoRow
+        icon="file-document-outline"
+        title={t('settings.privacy.crashReports.contents.title')}
+        description={t('settings.privacy.crashReports.contents.description')}
       />
     </SettingsSection>
   );
