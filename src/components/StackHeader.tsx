@@ -17,8 +17,9 @@ export function StackHeader({title, actions}: StackHeaderProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {width} = useWindowDimensions();
+  const compactVariant = actions ? 'label' : 'heading';
   const titleVariant =
-    width < MIN_WINDOW_WIDTH_FOR_LARGE_TITLE ? 'heading' : 'title';
+    width < MIN_WINDOW_WIDTH_FOR_LARGE_TITLE ? compactVariant : 'title';
   return (
     <View style={styles.header}>
       <IconButton
