@@ -2,11 +2,11 @@ import {execFileSync} from 'node:child_process';
 import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {buildReleaseBundle, PROJECT_ROOT} from './buildReleaseBundle';
 
-const PROJECT_ROOT = path.join(__dirname, '..');
 const ENTRY_FILE = 'index.js';
 const PLATFORMS = ['android', 'ios'];
-const FORBIDDEN_DIRECTORIES = ['dev', 'test', '__tests__'];
+const FORBIDDEN_DIRECTORIES = ['benchmarks', 'dev', 'e2e', 'test', '__tests__'];
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_BUNDLE_BYTES = 5.5 * BYTES_PER_MEGABYTE;
 const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
@@ -15,38 +15,12 @@ const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** Shows the command's output only if it fails. */
-function runCommand(executablePath: string, commandArguments: string[]) {
-  execFileSync(executablePath, commandArguments, {
-    cwd: PROJECT_ROOT,
-    encoding: 'utf8',
-    stdio: 'pipe',
-  });
-}
-
-function buildBundle(
-  platform: string,
-  bundlePath: string,
-  sourceMapPath: string,
-) {
-  runCommand(process.execPath, [
-    'node_modules/react-native/cli.js',
-    'bundle',
-    `--platform=${platform}`,
-    `--entry-file=${ENTRY_FILE}`,
-    '--dev=false',
-    '--minify=true',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
-  ]);
-}
-
 function compileBytecode(bundlePath: string, bytecodePath: string) {
   const hermesc = HERMESC_BY_HOST[process.platform];
   if (!hermesc) {
     throw new Error(`hermes-compiler has no binary for ${process.platform}`);
   }
-  runCommand(
+  execFileSync(
     path.join(PROJECT_ROOT, 'node_modules/hermes-compiler/hermesc', hermesc),
     ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
   );
@@ -74,7 +48,7 @@ function checkBundle(platform: string, outputDirectory: string): string[] {
   const bundlePath = path.join(outputDirectory, `${platform}.js`);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${bundlePath}.hbc`;
-  buildBundle(platform, bundlePath, sourceMapPath);
+  buildReleaseBundle({entryFile: ENTRY_FILE, platform, bundlePath});
   compileBytecode(bundlePath, bytecodePath);
 
   const bundleBytes = statSync(bundlePath).size;
