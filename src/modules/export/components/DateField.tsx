@@ -9,8 +9,8 @@ import {useFormatters} from '@hooks/useFormatters';
 import {CONTROL_RADIUS} from '@styles/metrics';
 import {DatePrompt} from './DatePrompt';
 
-/** Two fields stack when they are narrower than this, times the font scale. */
-const MIN_WIDTH = 120;
+/** Fits the longest date in the large type, at a font scale of 1. */
+const FIELD_WIDTH = 150;
 const MIN_WINDOW_WIDTH_FOR_LARGE_VALUE = 375;
 
 interface DateFieldProps {
@@ -33,9 +33,11 @@ export function DateField({
   const {width, fontScale} = useWindowDimensions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isCompact = width < MIN_WINDOW_WIDTH_FOR_LARGE_VALUE;
+  // Two fields stack when their flexBasis does not fit in one row.
+  const flexBasis = isCompact ? 'auto' : FIELD_WIDTH * fontScale;
 
   return (
-    <View style={[styles.column, {flexBasis: MIN_WIDTH * fontScale}]}>
+    <View style={[styles.column, {flexBasis}]}>
       <Touchable
         accessibilityLabel={`${label}, ${formatDate(date)}`}
         onPress={() => setIsPickerOpen(true)}

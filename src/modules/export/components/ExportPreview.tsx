@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {EmptyState} from '@components/EmptyState';
 import {ErrorState} from '@components/ErrorState';
 import {LoadingState} from '@components/LoadingState';
 import type {useGetExportPreviewQuery} from '../hooks/useGetExportPreviewQuery';
+import {NothingToExport} from './NothingToExport';
 import {PreviewCard} from './PreviewCard';
 
 interface ExportPreviewProps {
@@ -13,7 +12,6 @@ interface ExportPreviewProps {
 }
 
 export function ExportPreview({query, hasRecords}: ExportPreviewProps) {
-  const {t} = useTranslation();
   if (query.isError) {
     return <ErrorState onRetry={query.refetch} />;
   }
@@ -31,13 +29,7 @@ export function ExportPreview({query, hasRecords}: ExportPreviewProps) {
       {summary.incidentCount > 0 ? (
         <PreviewCard summary={summary} />
       ) : (
-        <EmptyState
-          icon="file-search-outline"
-          title={t('export.empty.title')}
-          description={t(
-            `export.empty.${getEmptyReason(hasRecords, unfilteredCount)}`,
-          )}
-        />
+        <NothingToExport reason={getEmptyReason(hasRecords, unfilteredCount)} />
       )}
     </View>
   );

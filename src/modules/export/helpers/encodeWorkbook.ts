@@ -18,7 +18,7 @@ const INCIDENT_COLUMNS = [
   {name: 'peak', width: 12},
   {name: 'leq', width: 12},
   {name: 'threshold', width: 16},
-  {name: 'tags', width: 36},
+  {name: 'tags', width: 30},
   {name: 'notes', width: 80},
 ] as const;
 

@@ -34,6 +34,7 @@ table { width: 100%; table-layout: fixed; font-variant-numeric: tabular-nums; }
 .secondary { color: var(--secondary); font-size: .875rem; }
 
 .figures { display: grid; grid-template-columns: repeat(3, 1fr); gap: 1.25rem 1rem; }
+.figures div { display: flex; flex-direction: column; justify-content: space-between; }
 .figures dt { color: var(--secondary); font-size: .8125rem; }
 .figures dd { font-size: 1.75rem; font-weight: 700; line-height: 1.25; letter-spacing: -.02em; }
 .notice { margin-top: 1.25rem; padding-top: 1rem; border-top: 1px solid var(--divider); font-size: .875rem; }
@@ -84,6 +85,8 @@ article { margin-top: 1.75rem; }
 
 @media screen {
   article { content-visibility: auto; contain-intrinsic-size: auto 40rem; }
+  .incidents thead th { position: sticky; top: 0; z-index: 1; background: var(--card); }
+  .notice a { display: inline-block; }
 }
 @media screen and (max-width: 40rem) {
   main { padding: 1.5rem .75rem; }
@@ -92,9 +95,15 @@ article { margin-top: 1.75rem; }
   h1 { font-size: 2rem; }
   .period { font-size: 1.0625rem; }
   .figures { grid-template-columns: 1fr 1fr; }
+  .figures dt { font-size: .75rem; }
   .figures dd { font-size: 1.375rem; }
-  .chart { border-spacing: 1px; font-size: .625rem; line-height: 1rem; letter-spacing: -.03em; }
-  .incidents thead th:first-child { width: 26%; }
+  .chart { border-spacing: 1px; font-size: .625rem; line-height: 1rem; }
+  /* A cell is too narrow for two digits, so only its colour shows the count. */
+  .chart td:is(.low, .medium, .high) { color: transparent; }
+  .day-heading p { font-size: .75rem; }
+  .incidents thead th { font-size: .6875rem; line-height: 1.25; }
+  .incidents thead th + th { padding-left: .625rem; }
+  .incidents thead th:first-child { width: 28%; }
   .details { flex-direction: column; align-items: stretch; }
   .clip { width: auto; text-align: left; }
   .topics div, .columns { grid-template-columns: 1fr; }
