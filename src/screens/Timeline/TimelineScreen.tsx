@@ -1,10 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/Button';
 import {Screen} from '@components/Screen';
 import {TabHeader} from '@components/TabHeader';
-import type {LocalDate} from '@helpers/localDate';
 import {useToday} from '@hooks/useToday';
 import {DateBar} from '@modules/incidents/components/DateBar';
 import {useGetTimeZoneQuery} from '@modules/incidents/hooks/useGetTimeZoneQuery';
@@ -14,7 +13,6 @@ import {useIsListeningPaused} from '@modules/playback/hooks/useIsListeningPaused
 import {useStopPlaybackOnLeave} from '@modules/playback/hooks/useStopPlaybackOnLeave';
 import type {TabScreenProps} from '@navigation/routes';
 
-/** Without the `date` param, the screen follows the current date. */
 export function TimelineScreen({
   navigation,
   route,
@@ -24,20 +22,21 @@ export function TimelineScreen({
   const {data: timeZone} = useGetTimeZoneQuery();
   const isFocused = useIsFocused();
   const isListeningPaused = useIsListeningPaused(isFocused);
-  const requestedDate = route.params?.date ?? today;
-  const date = requestedDate < today ? requestedDate : today;
+  const requestedDate = route.params?.date;
+  const date = requestedDate && requestedDate < today ? requestedDate : today;
   useStopPlaybackOnLeave(isFocused, date);
+
+  // Without the param, the screen advances to the new day at midnight.
+  useEffect(() => {
+    if (requestedDate && requestedDate >= today) {
+      navigation.setParams({date: undefined});
+    }
+  }, [navigation, requestedDate, today]);
 
   const openIncident = useCallback(
     (incidentId: string) => navigation.navigate('IncidentDetail', {incidentId}),
     [navigation],
   );
-
-  function selectDate(selectedDate: LocalDate) {
-    navigation.setParams({
-      date: selectedDate === today ? undefined : selectedDate,
-    });
-  }
 
   return (
     <Screen
@@ -57,7 +56,11 @@ export function TimelineScreen({
         />
       }
       footer={isListeningPaused && <ListeningPausedNotice />}>
-      <DateBar date={date} today={today} onChange={selectDate} />
+      <DateBar
+        date={date}
+        today={today}
+        onChange={selectedDate => navigation.setParams({date: selectedDate})}
+      />
       <DayIncidentList
         key={`${date} ${timeZone}`}
         date={date}

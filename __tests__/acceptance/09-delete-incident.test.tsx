@@ -1,0 +1,26 @@
+import {screen} from '@testing-library/react-native';
+import {openIncidentDetail, ROW_NAME} from '../../test/openReview';
+import {pressButton} from '../../test/renderApp';
+
+jest.useFakeTimers();
+
+test('returns to Timeline without the row after a confirmed deletion', async () => {
+  await openIncidentDetail();
+
+  await pressButton('Delete incident');
+  await pressButton('Delete');
+
+  expect(screen.getByText('No incidents recorded this day')).toBeVisible();
+  expect(screen.queryByRole('button', {name: ROW_NAME})).toBeNull();
+});
+
+test('removes the audio file after a confirmed deletion', async () => {
+  const {device, services, incident} = await openIncidentDetail();
+  const clipPath = services.audioFiles.getClipPath(incident.audioUri);
+  expect(await device.fileSystem.exists(clipPath)).toBe(true);
+
+  await pressButton('Delete incident');
+  await pressButton('Delete');
+
+  expect(await device.fileSystem.exists(clipPath)).toBe(false);
+});
