@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: 28,
   },
-  large: {minHeight: 56, gap: 8, paddingHorizontal: 20},
+  large: {minHeight: 56, gap: 8, paddingHorizontal: 16},
   small: {gap: 6, paddingHorizontal: 16},
   label: {flexShrink: 1},
 });
