@@ -10,6 +10,8 @@ import {readAdtsChunk} from './readAdtsChunk';
 const RETAINED_READING_COUNT = 2000;
 /** The encoder's write delay varies, so the least delayed of a few is used. */
 const COMPARED_READING_COUNT = 3;
+/** A file size that takes longer to arrive cannot be assigned to a time. */
+const MAX_READING_LATENCY_MS = 1000;
 
 /** How much audio the file held at timeMs. */
 interface LengthReading {
@@ -51,6 +53,7 @@ export function createFrameCursor(
   let isAdvancing = false;
 
   async function readNewFrames() {
+    const requestTimeMs = clock.getNowMs();
     const sizeBytes = await fileSystem.getFileSizeBytes(path);
     const timeMs = clock.getNowMs();
     const previousLocation = location;
@@ -72,8 +75,10 @@ export function createFrameCursor(
     }
     if (location === previousLocation) {
       stalledReadingCount += 1;
-    } else {
-      stalledReadingCount = 0;
+      return;
+    }
+    stalledReadingCount = 0;
+    if (Math.abs(timeMs - requestTimeMs) <= MAX_READING_LATENCY_MS) {
       addReading({timeMs, audioMs: location.frameIndex * FRAME_DURATION_MS});
     }
   }

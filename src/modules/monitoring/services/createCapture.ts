@@ -33,7 +33,7 @@ export function createCapture(
   const id = generateId();
   const path = audioFiles.getCapturePath(id);
   const cursor = createFrameCursor(path, {clock, fileSystem});
-  const sampleClock = createSampleClock(clock.getNowMs());
+  const sampleClock = createSampleClock();
 
   function toAudioMs(timeMs: number): number {
     const positionMs = timeMs - sampleClock.getAnchorMs();

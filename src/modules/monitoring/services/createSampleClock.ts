@@ -4,12 +4,14 @@ import type {TimeInterval} from '../types/TimeInterval';
 
 /** The microphone's start-up transient ends before this position. */
 const WARM_UP_MS = 500;
-/** Bounds the initial anchor when the first samples arrive late. */
-const MAX_START_LATENCY_MS = 900;
+/** Samples that arrive closer together can all be late, so the warm-up continues. */
+const MIN_WARM_UP_ARRIVAL_SPAN_MS = 300;
 /** A late sample does not stand for all of the time since the previous one. */
 const MAX_SAMPLE_DURATION_MS = 2 * SAMPLE_INTERVAL_MS;
 /** A larger difference between sample time and the system clock is a jump. */
 const MAX_CLOCK_ERROR_MS = 1000;
+/** The lag of queued samples falls by more than this within one window. */
+const MAX_STEADY_LAG_RANGE_MS = 500;
 const WINDOW_MS = 1000;
 const MIN_WINDOW_SAMPLE_COUNT = 10;
 const MAX_SLEW_PER_WINDOW_MS = 5;
@@ -21,7 +23,7 @@ export interface ClockCorrection {
 
 /** Turns the positions of one capture's samples into Unix time. */
 export interface SampleClock {
-  /** Returns the Unix time of position 0. */
+  /** Returns the Unix time of position 0. Needs at least one sample. */
   getAnchorMs(): number;
   /** Returns the interval that the sample measured, or null during the warm-up and for a repeated position. */
   timeSample(positionMs: number, nowMs: number): TimeInterval | null;
@@ -32,15 +34,18 @@ export interface SampleClock {
 
 /**
  * A sample can arrive late but never early. The smallest lag in a window is
- * therefore the anchor's error, also when the JS thread was blocked.
+ * therefore the anchor's error, unless all of its samples were queued behind a
+ * blocked JS thread.
  */
-export function createSampleClock(startRequestedMs: number): SampleClock {
-  let anchorMs = startRequestedMs + MAX_START_LATENCY_MS;
+export function createSampleClock(): SampleClock {
+  let anchorMs = Infinity;
   let isWarmingUp = true;
+  let firstArrivalMs: number | null = null;
   let previousEndMs = -Infinity;
-  let windowStartMs = startRequestedMs;
+  let windowStartMs = -Infinity;
   let windowSampleCount = 0;
   let smallestLagMs = Infinity;
+  let largestLagMs = -Infinity;
 
   return {
     getAnchorMs: () => anchorMs,
@@ -48,8 +53,11 @@ export function createSampleClock(startRequestedMs: number): SampleClock {
       const positionMs = Math.round(rawPositionMs);
       if (isWarmingUp) {
         anchorMs = Math.min(anchorMs, nowMs - positionMs);
-        // A negative position means that the system clock was set back.
-        isWarmingUp = Math.abs(positionMs) < WARM_UP_MS;
+        firstArrivalMs ??= nowMs;
+        // A negative value means that the system clock was set back.
+        isWarmingUp =
+          Math.abs(positionMs) < WARM_UP_MS ||
+          Math.abs(nowMs - firstArrivalMs) < MIN_WARM_UP_ARRIVAL_SPAN_MS;
         previousEndMs = anchorMs + positionMs;
         return null;
       }
@@ -61,6 +69,7 @@ export function createSampleClock(startRequestedMs: number): SampleClock {
       const isContiguous = stepMs > 0 && stepMs <= MAX_SAMPLE_DURATION_MS;
       previousEndMs = endMs;
       smallestLagMs = Math.min(smallestLagMs, nowMs - endMs);
+      largestLagMs = Math.max(largestLagMs, nowMs - endMs);
       windowSampleCount += 1;
       return {
         startMs: endMs - (isContiguous ? stepMs : SAMPLE_INTERVAL_MS),
@@ -75,10 +84,15 @@ export function createSampleClock(startRequestedMs: number): SampleClock {
         return null;
       }
       const errorMs = smallestLagMs;
+      const isSteady = largestLagMs - smallestLagMs <= MAX_STEADY_LAG_RANGE_MS;
       windowStartMs = nowMs;
       windowSampleCount = 0;
       smallestLagMs = Infinity;
-      if (Math.abs(errorMs) > MAX_CLOCK_ERROR_MS) {
+      largestLagMs = -Infinity;
+      if (
+        errorMs < -MAX_CLOCK_ERROR_MS ||
+        (errorMs > MAX_CLOCK_ERROR_MS && isSteady)
+      ) {
         return {kind: 'jump', offsetMs: errorMs};
       }
       const offsetMs = clamp(
