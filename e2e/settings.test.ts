@@ -6,19 +6,19 @@ const openApp = setUpPreview();
 
 test('a dragged threshold is kept after a relaunch', async t => {
   const {page, relaunch} = await openApp(t);
-  await page.getByRole('button', {name: 'Settings'}).click();
+  await page.getByRole('tab', {name: 'Settings'}).click();
   const slider = page.getByRole('slider', {name: 'Threshold'});
 
   await slider.dragTo(page.getByRole('button', {name: 'Decrease Threshold'}));
   await relaunch();
-  await page.getByRole('button', {name: 'Settings'}).click();
+  await page.getByRole('tab', {name: 'Settings'}).click();
 
   assert.equal(await slider.getAttribute('aria-valuetext'), '30 decibels');
 });
 
 test('a custom tag keeps its label when the language changes', async t => {
   const {page} = await openApp(t);
-  await page.getByRole('button', {name: 'Settings'}).click();
+  await page.getByRole('tab', {name: 'Settings'}).click();
   await page.getByRole('button', {name: 'New tag'}).click();
   await page.getByRole('textbox').fill('Piano');
   await page.keyboard.press('Enter');
@@ -30,7 +30,7 @@ test('a custom tag keeps its label when the language changes', async t => {
 
 test('deleting old clips reports the confirmed count', async t => {
   const {page} = await openApp(t, {sampleData: 'weeks', speed: 0});
-  await page.getByRole('button', {name: 'Settings'}).click();
+  await page.getByRole('tab', {name: 'Settings'}).click();
   await page.getByRole('button', {name: 'Delete old clips'}).click();
   await page
     .getByRole('slider', {name: 'Delete clips older than'})

@@ -32,6 +32,7 @@ export async function renderApp({
 export async function runInAct(action: () => unknown): Promise<void> {
   await act(async () => {
     await action();
+    await flushPromises();
   });
   // Effects run when the first act() ends, and may start promises of their own.
   await act(flushPromises);
