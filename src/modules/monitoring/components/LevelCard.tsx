@@ -29,6 +29,6 @@ export function LevelCard({onSuggest}: LevelCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, gap: 10, paddingTop: 8, paddingBottom: 12},
+  card: {flexGrow: 1, gap: 8, paddingTop: 8, paddingBottom: 10},
   readouts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end'},
 });

@@ -21,7 +21,9 @@ export function StartStopButton({onStart}: StartStopButtonProps) {
       variant="tonal"
       icon="stop"
       label={t('monitor.stop')}
-      onPress={stop}
+      onPress={() => {
+        stop();
+      }}
     />
   );
 }
