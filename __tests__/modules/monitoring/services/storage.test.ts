@@ -118,6 +118,28 @@ describe('capture rotation', () => {
     },
   );
 
+  test('keeps listening on iOS when the app is in the foreground for only 2 s', async () => {
+    const app = await startLocked('ios', 500);
+    app.device.appLifecycle.setForeground(true);
+    const releaseStart = app.device.recorder.holdNextStart();
+    await app.emitQuiet(2000);
+
+    app.lockScreen();
+    releaseStart();
+    await app.emitQuiet(2000);
+
+    expect(app.getStatus()).toEqual({phase: 'listening'});
+  });
+
+  test('replaces an old capture once the app stays in the foreground', async () => {
+    const app = await startLocked('ios', 500);
+
+    app.device.appLifecycle.setForeground(true);
+    await app.emitQuiet(MINUTE_MS);
+
+    expect(getCaptureCount(app)).toBe(2);
+  });
+
   test('pauses when the last resort fails in the background on iOS', async () => {
     const app = await startLocked('ios', 8);
 

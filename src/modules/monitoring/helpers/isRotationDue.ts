@@ -2,6 +2,11 @@ import {MEGABYTE} from '@modules/clips/helpers/storageLimits';
 import type {DeviceInfo} from '@nativeModules/DeviceInfo';
 
 const MIN_QUIET_MS = 10_000;
+/**
+ * The restart fails on iOS if the screen locks meanwhile. That is likely just
+ * after the app opens, and at the auto-lock times of 30 s and 60 s.
+ */
+const MIN_FOREGROUND_SECONDS = 45;
 const MAX_FOREGROUND_DURATION_MS = 10 * 60_000;
 const MAX_CAPTURE_BYTES = 1000 * MEGABYTE;
 const MAX_STALLED_READING_COUNT = 30;
@@ -10,7 +15,8 @@ const CRITICAL_SPACE = {freeBytes: 10 * MEGABYTE, captureBytes: MEGABYTE};
 
 export interface RotationConditions {
   platform: DeviceInfo['platform'];
-  isForeground: boolean;
+  /** The time since the app entered the foreground, or 0 in the background. */
+  foregroundSeconds: number;
   captureDurationMs: number;
   captureBytes: number;
   stalledReadingCount: number;
@@ -21,12 +27,14 @@ export interface RotationConditions {
 
 /** Decides whether to replace the capture, which costs about 1 s of listening. */
 export function isRotationDue(conditions: RotationConditions): boolean {
-  const {platform, isForeground, captureDurationMs, captureBytes} = conditions;
+  const {platform, captureDurationMs, captureBytes} = conditions;
+  const isStableForeground =
+    conditions.foregroundSeconds >= MIN_FOREGROUND_SECONDS;
   if (isShortOfSpace(conditions, CRITICAL_SPACE)) {
     return true;
   }
   // iOS cannot start a recording in the background.
-  if (platform === 'ios' && !isForeground) {
+  if (platform === 'ios' && !isStableForeground) {
     return false;
   }
   if (conditions.stalledReadingCount >= MAX_STALLED_READING_COUNT) {
@@ -34,7 +42,7 @@ export function isRotationDue(conditions: RotationConditions): boolean {
   }
   return (
     conditions.quietMs >= MIN_QUIET_MS &&
-    ((isForeground && captureDurationMs > MAX_FOREGROUND_DURATION_MS) ||
+    ((isStableForeground && captureDurationMs > MAX_FOREGROUND_DURATION_MS) ||
       captureBytes >= MAX_CAPTURE_BYTES ||
       isShortOfSpace(conditions, LOW_SPACE))
   );

@@ -43,6 +43,7 @@ export function createSampleProcessor({
   requestRotation,
 }: Dependencies): (sample: LevelSample) => void {
   let tickCount = 0;
+  let foregroundTickCount = 0;
 
   function correctClock(capture: Capture, correction: ClockCorrection) {
     // An open incident's times refer to the current anchor.
@@ -67,7 +68,7 @@ export function createSampleProcessor({
       !liveSession.isPlaybackActive() &&
       isRotationDue({
         platform: deviceInfo.platform,
-        isForeground: appLifecycle.isForeground$.getValue(),
+        foregroundSeconds: foregroundTickCount,
         captureDurationMs: frameIndex * FRAME_DURATION_MS,
         captureBytes: byteOffset,
         stalledReadingCount: capture.cursor.getStalledReadingCount(),
@@ -83,6 +84,9 @@ export function createSampleProcessor({
   function runPeriodicWork(capture: Capture) {
     capture.cursor.advance().then(extractWaitingClips, crashSink.report);
     tickCount += 1;
+    foregroundTickCount = appLifecycle.isForeground$.getValue()
+      ? foregroundTickCount + 1
+      : 0;
     if (tickCount % TICKS_PER_STORAGE_CHECK === 0) {
       storageWatcher.refresh();
     }
