@@ -89,6 +89,7 @@ function watchForStall(
 ): Unsubscribe {
   let isWatching = true;
   let hasNewSample = false;
+  let previousPositionMs: number | null = null;
   let lastActivityMs = clock.getNowMs();
   let previousSizeBytes: number | null = null;
   let checkCountWithoutSample = 0;
@@ -121,9 +122,13 @@ function watchForStall(
     }
   }
 
-  const stopListening = driver.onLevel(() => {
-    hasNewSample = true;
-    lastActivityMs = clock.getNowMs();
+  const stopListening = driver.onLevel(({positionMs}) => {
+    // The meter can keep reporting the last position of a stalled recorder.
+    if (positionMs !== previousPositionMs) {
+      previousPositionMs = positionMs;
+      hasNewSample = true;
+      lastActivityMs = clock.getNowMs();
+    }
   });
   const stopInterval = clock.startInterval(checkForStall, CHECK_INTERVAL_MS);
   // iOS suspends an interrupted app, so its timer does not fire until then.
