@@ -47,6 +47,24 @@ function getResourceNames(): string[] {
   });
 }
 
+describe('scene life cycle, which the iOS 27 SDK requires', () => {
+  test('Info.plist names SceneDelegate for the application scene', () => {
+    const {UISceneConfigurations} = infoPlist.UIApplicationSceneManifest;
+
+    expect(
+      UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+    ).toMatchObject([
+      {UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate'},
+    ]);
+  });
+
+  test("SceneDelegate starts React Native in its scene's window", () => {
+    expect(readProjectFile('ios/Thudlog/AppDelegate.swift')).toMatch(
+      /class SceneDelegate.*UIWindow\(windowScene: windowScene\).*startReactNative/s,
+    );
+  });
+});
+
 describe('Info.plist', () => {
   test('enables background audio', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
