@@ -138,6 +138,22 @@ describe('build.gradle', () => {
   });
 });
 
+test("Gradle takes Notifee's core only from its npm package", () => {
+  const [, repositoryDirectory] = readProjectFile('android/build.gradle').match(
+    /exclusiveContent \{.*?"\$rootDir\/(.*?)".*?includeGroup\("app\.notifee"\)/s,
+  );
+
+  expect(
+    existsSync(
+      resolveProjectPath(
+        'android',
+        repositoryDirectory,
+        'app/notifee/core/maven-metadata.xml',
+      ),
+    ),
+  ).toBe(true);
+});
+
 describe('MainActivity', () => {
   test('renders the component that index.js registers', () => {
     expect(mainActivity).toContain(
