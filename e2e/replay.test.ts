@@ -3,6 +3,7 @@ import {execFileSync, spawnSync} from 'node:child_process';
 import {
   mkdirSync,
   mkdtempSync,
+  readdirSync,
   readFileSync,
   rmSync,
   writeFileSync,
@@ -10,6 +11,7 @@ import {
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, test} from 'node:test';
+import {unzipSync} from 'fflate';
 import type {ReplayOutput} from '../dev/replay/main';
 
 const PROJECT_ROOT = path.resolve(__dirname, '..');
@@ -170,6 +172,42 @@ test('recovers a playable partial clip with --kill-at-ms', () => {
     decodeClip(getOnlyIncident(output).audioUri).filter(isTone).length,
     6000,
     1200,
+  );
+});
+
+/** Replays with --export into a new directory, and returns the exports' paths. */
+function exportFile(name: string): string[] {
+  const outputDirectory = mkdtempSync(path.join(directory, 'export-'));
+  replayFile(name, [
+    ...['--output-directory', outputDirectory],
+    ...['--started-at', '2026-03-10T12:00', '--export'],
+  ]);
+  return readdirSync(outputDirectory)
+    .filter(fileName => fileName !== 'clips')
+    .sort()
+    .map(fileName => path.join(outputDirectory, fileName));
+}
+
+test('puts the recorded clip in the archive with --export', () => {
+  const [, archivePath = ''] = exportFile(createAudioFile('tone.wav'));
+
+  const entryNames = Object.keys(unzipSync(readFileSync(archivePath)));
+
+  assert.deepEqual(
+    entryNames.filter(name => name.endsWith('.m4a')),
+    ['clips/001_2026-03-10_12-00-04.m4a'],
+  );
+});
+
+test('writes both files with --export even if there is no incident', () => {
+  const paths = exportFile(createAudioFile('quiet.wav', {seconds: 3}));
+
+  assert.deepEqual(
+    paths.map(filePath => path.basename(filePath)),
+    [
+      'noise-log_2026-03-10_2026-03-10.xlsx',
+      'noise-log_2026-03-10_2026-03-10.zip',
+    ],
   );
 });
 

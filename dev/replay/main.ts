@@ -5,6 +5,7 @@ import {runCommand} from '../runCommand';
 import {decodeAudioFile} from './decodeAudioFile';
 import {parseReplayOptions} from './parseReplayOptions';
 import {simulateSession, type LaunchedApp} from './simulateSession';
+import {writeExports} from './writeExports';
 
 export type ReplayOutput = ReturnType<typeof listRecords>;
 
@@ -45,5 +46,8 @@ runCommand('replay', async () => {
 
   mkdirSync(options.outputDirectory, {recursive: true});
   await writeClips(app, options.outputDirectory);
+  if (options.shouldExport) {
+    await writeExports(app, options.outputDirectory);
+  }
   console.log(JSON.stringify(listRecords(app, options.startedAtMs), null, 2));
 });

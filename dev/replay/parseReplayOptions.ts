@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {settingsSchema} from '@modules/settings/types/Settings';
 
 const USAGE =
-  "npm run -s replay -- <audio-file> --output-directory <dir> [--started-at <ISO time>] [--metering-mode rms|peak] [--settings '<JSON>'] [--kill-at-ms <n>]";
+  "npm run -s replay -- <audio-file> --output-directory <dir> [--started-at <ISO time>] [--metering-mode rms|peak] [--settings '<JSON>'] [--kill-at-ms <n>] [--export]";
 
 const ARGUMENT_TYPES = {
   'output-directory': {type: 'string'},
@@ -12,6 +12,7 @@ const ARGUMENT_TYPES = {
   'metering-mode': {type: 'string'},
   settings: {type: 'string'},
   'kill-at-ms': {type: 'string'},
+  export: {type: 'boolean'},
 } as const;
 
 const argumentSchema = z.object({
@@ -28,6 +29,7 @@ const argumentSchema = z.object({
     .regex(/^\d+$/, 'Must be a non-negative integer')
     .transform(Number)
     .optional(),
+  export: z.boolean().default(false),
 });
 
 export type ReplayOptions = ReturnType<typeof parseReplayOptions>;
@@ -59,6 +61,7 @@ export function parseReplayOptions(args: string[], baseDirectory: string) {
     meteringMode: data['metering-mode'],
     settings: data.settings,
     killAtMs: data['kill-at-ms'],
+    shouldExport: data.export,
   };
 }
 
