@@ -112,7 +112,7 @@ test('the report fits a 320 px screen', async context => {
   await page.locator('audio').scrollIntoViewIfNeeded();
 
   const overflowingElements = await page.evaluate(() =>
-    [...document.querySelectorAll('html, article')]
+    Array.from(document.querySelectorAll('html, article'))
       .filter(element => element.scrollWidth > element.clientWidth)
       .map(element => element.tagName),
   );

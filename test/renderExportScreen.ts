@@ -1,11 +1,7 @@
-import {setTimeout as delay} from 'node:timers/promises';
 import {screen, waitFor} from '@testing-library/react-native';
 import {createFakeDevice} from '../dev/fakes/createFakeDevice';
 import {launchWithIncidents} from './exportFiles';
 import {pressButton, renderApp, runInAct} from './renderApp';
-
-/** The tab view and Timeline's list update from timers of up to 50 ms. */
-const NAVIGATION_DELAY_MS = 60;
 
 /** Opens Export with one stored incident for each set of overrides. */
 export async function renderExportScreen(
@@ -13,10 +9,15 @@ export async function renderExportScreen(
   device = createFakeDevice(),
 ) {
   const services = await launchWithIncidents(overridesList, {device});
+  // The tab view and Timeline's list set timers that would fire outside act().
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   await renderApp({device, services});
   await pressButton('Timeline');
   await pressButton('Export');
-  await runInAct(() => delay(NAVIGATION_DELAY_MS));
+  await runInAct(() => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
   return {device, services};
 }
 

@@ -196,7 +196,10 @@ describe('the preview', () => {
     const {services} = await renderExportScreen(INCIDENTS);
 
     await runInAct(() =>
-      services.incidentRepository.addIncident(createIncident(), []),
+      services.incidentRepository.addIncident(
+        createIncident({startedAt: '2026-03-09T02:00:00Z'}),
+        [],
+      ),
     );
 
     expect(
@@ -273,6 +276,17 @@ describe('exporting', () => {
     expect(
       await screen.findByText(/Free up 6 MB/, {}, EXPORT_TIMEOUT),
     ).toBeOnTheScreen();
+  });
+
+  test('withdraws the space warning when the selection changes', async () => {
+    const {device} = await renderExportScreen(INCIDENTS);
+    device.fileSystem.setFreeBytes(0);
+    await pressButton(ARCHIVE_BUTTON);
+    await screen.findByText('Not enough space', {}, EXPORT_TIMEOUT);
+
+    await pressControl('radio', '7 days');
+
+    expect(screen.queryByText('Not enough space')).toBeNull();
   });
 
   test('returns to the buttons with no error after Cancel', async () => {

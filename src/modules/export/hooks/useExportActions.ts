@@ -6,8 +6,8 @@ export type ExportActionsState = ReturnType<typeof useExportActions>;
 
 /** Combines both exports, so that only the latest one's result is shown. */
 export function useExportActions(selection: ExportSelection) {
-  const workbook = useExportWorkbookMutation();
-  const archive = useExportArchiveMutation();
+  const workbook = useExportWorkbookMutation(selection);
+  const archive = useExportArchiveMutation(selection);
 
   function clearResult() {
     workbook.reset();
@@ -21,11 +21,11 @@ export function useExportActions(selection: ExportSelection) {
     clearResult,
     exportWorkbook() {
       archive.reset();
-      workbook.start(selection);
+      workbook.start();
     },
     exportArchive() {
       workbook.reset();
-      archive.start(selection);
+      archive.start();
     },
   };
 }

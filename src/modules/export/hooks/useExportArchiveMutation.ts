@@ -4,7 +4,7 @@ import type {ExportSelection} from '../types/ExportLog';
 import type {ExportProgress} from '../types/ExportRequest';
 import {useExportMutation} from './useExportMutation';
 
-export function useExportArchiveMutation() {
+export function useExportArchiveMutation(selection: ExportSelection) {
   const [stage, setStage] = useState<ExportProgress['stage']>('reading');
   // A whole percentage limits the renders, however many clips there are.
   const [percentage, setPercentage] = useState(0);
@@ -14,14 +14,18 @@ export function useExportArchiveMutation() {
     setPercentage(Math.round(progress.fraction * 100));
   }
 
-  const mutation = useExportMutation(createArchiveFile, showProgress);
+  const mutation = useExportMutation(
+    createArchiveFile,
+    selection,
+    showProgress,
+  );
   return {
     ...mutation,
     stage,
     percentage,
-    start(selection: ExportSelection) {
+    start() {
       showProgress({stage: 'reading', fraction: 0});
-      mutation.start(selection);
+      mutation.start();
     },
   };
 }

@@ -10,6 +10,7 @@ import {useExportDependencies} from './useExportDependencies';
 /** Runs one export at a time. `cancel` and unmounting abort it. */
 export function useExportMutation(
   createFile: CreateExportFile,
+  selection: ExportSelection,
   onProgress?: ExportRequest['onProgress'],
 ) {
   const {t} = useTranslation();
@@ -17,7 +18,7 @@ export function useExportMutation(
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const {mutate, isPending, data, reset} = useMutation({
+  const {mutate, isPending, data, variables, reset} = useMutation({
     async mutationFn(request: ExportRequest) {
       // The first frame commits the pending state and the second follows its
       // paint, so it is visible before SheetJS blocks the thread.
@@ -36,12 +37,16 @@ export function useExportMutation(
     },
   });
 
+  const result =
+    variables && isSameSelection(variables, selection) ? data : undefined;
+
   return {
     isPending,
+    /** Null once the selection changes, because the figure no longer applies. */
     missingBytes:
-      data?.outcome === 'insufficientSpace' ? data.missingBytes : null,
+      result?.outcome === 'insufficientSpace' ? result.missingBytes : null,
     reset,
-    start(selection: ExportSelection) {
+    start() {
       // A second press can arrive before isPending is rendered.
       if (controllerRef.current === null) {
         controllerRef.current = new AbortController();
@@ -54,6 +59,14 @@ export function useExportMutation(
     },
     cancel: () => controllerRef.current?.abort(),
   };
+}
+
+function isSameSelection(first: ExportSelection, second: ExportSelection) {
+  return (
+    first.range.from === second.range.from &&
+    first.range.to === second.range.to &&
+    first.includesUntagged === second.includesUntagged
+  );
 }
 
 function waitForFrame(): Promise<number> {

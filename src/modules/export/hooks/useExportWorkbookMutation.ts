@@ -1,6 +1,7 @@
 import {createWorkbookFile} from '../services/createWorkbookFile';
+import type {ExportSelection} from '../types/ExportLog';
 import {useExportMutation} from './useExportMutation';
 
-export function useExportWorkbookMutation() {
-  return useExportMutation(createWorkbookFile);
+export function useExportWorkbookMutation(selection: ExportSelection) {
+  return useExportMutation(createWorkbookFile, selection);
 }
