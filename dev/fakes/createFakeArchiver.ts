@@ -36,8 +36,9 @@ export function createFakeArchiver(
       }
 
       disk.assertDirectory(sourceDirectory);
-      // The native library adds entries to an existing archive.
-      disk.assertUnusedPath(targetPath);
+      if (appProcess.isAlive()) {
+        disk.remove(targetPath);
+      }
       const paths = disk.listPaths(sourceDirectory);
       for (const [index, path] of paths.entries()) {
         if (index === Math.floor(paths.length / 2)) {

@@ -1,5 +1,6 @@
 import {clamp} from '@helpers/clamp';
 import {createEmitter} from '@helpers/createEmitter';
+import {createTaskQueue} from '@helpers/createTaskQueue';
 import type {AudioPlayer, PlayerProgress} from '@nativeModules/AudioPlayer';
 import {readMp4DurationMs} from './audio/readMp4DurationMs';
 import {createCallFaults} from './createCallFaults';
@@ -14,9 +15,11 @@ export interface FakePlayback extends PlayerProgress {
 }
 
 export interface FakeAudioPlayer extends AudioPlayer {
-  /** null when no file is loaded, which includes after the end of a file. */
+  /** null when no file is loaded. A file stays loaded after its end. */
   getPlayback(): FakePlayback | null;
   onPlaybackChange(listener: (playback: FakePlayback | null) => void): void;
+  /** Reports the end of the playing file, whatever its position. */
+  endPlayback(): void;
   failNextPlay(error?: Error): void;
   /** Returns the function that lets play() continue. */
   holdNextPlay(): () => void;
@@ -30,6 +33,7 @@ export function createFakeAudioPlayer(
   const endEvents = createEmitter();
   const playbackChanges = createEmitter<FakePlayback | null>();
   const playFaults = createCallFaults('AudioPlayer.play');
+  const enqueueTask = createTaskQueue();
   let playback: FakePlayback | null = null;
   let stopInterval = () => {};
 
@@ -49,25 +53,44 @@ export function createFakeAudioPlayer(
     return playback;
   }
 
-  function setPosition(positionMs: number): PlayerProgress {
+  function setPlaying(isPlaying: boolean) {
+    setPlayback({...getLoadedPlayback(), isPlaying});
+  }
+
+  function setPosition(positionMs: number) {
     const loaded = getLoadedPlayback();
-    const progress = {
+    setPlayback({
+      ...loaded,
       positionMs: clamp(positionMs, 0, loaded.durationMs),
-      durationMs: loaded.durationMs,
-    };
-    setPlayback({...loaded, ...progress});
-    return progress;
+    });
+  }
+
+  function endPlayback() {
+    if (!playback?.isPlaying) {
+      return;
+    }
+    const {durationMs} = playback;
+    setPlayback({...playback, positionMs: durationMs, isPlaying: false});
+    progressEvents.emit({positionMs: durationMs, durationMs});
+    endEvents.emit();
   }
 
   function advance() {
-    const progress = setPosition(
-      getLoadedPlayback().positionMs + PROGRESS_INTERVAL_MS,
-    );
-    progressEvents.emit(progress);
-    if (progress.positionMs === progress.durationMs) {
-      setPlayback(null);
-      endEvents.emit();
+    const loaded = getLoadedPlayback();
+    const positionMs = loaded.positionMs + PROGRESS_INTERVAL_MS;
+    if (positionMs >= loaded.durationMs) {
+      endPlayback();
+      return;
     }
+    setPosition(positionMs);
+    progressEvents.emit({positionMs, durationMs: loaded.durationMs});
+  }
+
+  async function startPlayback(path: string) {
+    setPlayback(null);
+    await playFaults.applyFaults();
+    const durationMs = readMp4DurationMs(disk.readBytes(path));
+    setPlayback({path, positionMs: 0, durationMs, isPlaying: true});
   }
 
   return {
@@ -77,23 +100,11 @@ export function createFakeAudioPlayer(
     getPlayback: () => playback,
     failNextPlay: playFaults.failNext,
     holdNextPlay: playFaults.holdNext,
-    async play(path) {
-      setPlayback(null);
-      await playFaults.applyFaults();
-      const durationMs = readMp4DurationMs(disk.readBytes(path));
-      setPlayback({path, positionMs: 0, durationMs, isPlaying: true});
-    },
-    async pause() {
-      setPlayback({...getLoadedPlayback(), isPlaying: false});
-    },
-    async resume() {
-      setPlayback({...getLoadedPlayback(), isPlaying: true});
-    },
-    async seek(positionMs) {
-      setPosition(positionMs);
-    },
-    async stop() {
-      setPlayback(null);
-    },
+    endPlayback,
+    play: path => enqueueTask(() => startPlayback(path)),
+    pause: () => enqueueTask(async () => setPlaying(false)),
+    resume: () => enqueueTask(async () => setPlaying(true)),
+    seek: positionMs => enqueueTask(async () => setPosition(positionMs)),
+    stop: () => enqueueTask(async () => setPlayback(null)),
   };
 }

@@ -98,12 +98,13 @@ function createServices(state: DeviceState) {
   const permissions = createFakePermissions(state.permissionState, platform);
   const system = {appLifecycle, appProcess, permissions, platform};
   const foregroundService = createFakeForegroundService(system);
+  const audioPlayer = createFakeAudioPlayer(disk, clock);
   let errorListener: ((error: unknown) => void) | undefined;
 
   return {
     appLifecycle,
     archiver: createFakeArchiver(disk, appProcess),
-    audioPlayer: createFakeAudioPlayer(disk, clock),
+    audioPlayer,
     clock,
     datePicker: createFakeDatePicker(platform),
     deviceInfo,
@@ -122,6 +123,7 @@ function createServices(state: DeviceState) {
     permissions,
     recorder: createFakeRecorder({
       ...system,
+      audioPlayer,
       clock,
       disk,
       fileSystem,

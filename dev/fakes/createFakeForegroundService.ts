@@ -1,4 +1,5 @@
 import {createEmitter} from '@helpers/createEmitter';
+import {createTaskQueue} from '@helpers/createTaskQueue';
 import type {AppLifecycle} from '@nativeModules/AppLifecycle';
 import type {DeviceInfo} from '@nativeModules/DeviceInfo';
 import type {
@@ -35,8 +36,8 @@ export function createFakeForegroundService({
   const history: FakeForegroundService['history'] = [];
   const stopRequests = createEmitter();
   const startFaults = createCallFaults('ForegroundService.start');
+  const enqueueTask = createTaskQueue();
   const getNotification = () => history[history.length - 1] ?? null;
-  const isInert = () => platform === 'ios' || !appProcess.isAlive();
 
   function removeNotification() {
     if (getNotification()) {
@@ -44,9 +45,23 @@ export function createFakeForegroundService({
     }
   }
 
-  function assertRunning() {
-    if (!getNotification()) {
-      throw new Error('The foreground service is not running');
+  async function startService(notification: ServiceNotification) {
+    await startFaults.applyFaults();
+    if (platform === 'ios' || !appProcess.isAlive()) {
+      return;
+    }
+    if (!appLifecycle.isForeground$.getValue()) {
+      throw new Error('A microphone service cannot start in the background');
+    }
+    if (permissions.getMicrophoneStatus() !== 'granted') {
+      throw new Error('A microphone service requires RECORD_AUDIO');
+    }
+    history.push(notification);
+  }
+
+  async function updateService(notification: ServiceNotification) {
+    if (getNotification()) {
+      history.push(notification);
     }
   }
 
@@ -57,30 +72,13 @@ export function createFakeForegroundService({
     getNotification,
     failNextStart: startFaults.failNext,
     onStopRequested: stopRequests.subscribe,
-    async start(notification) {
-      await startFaults.applyFaults();
-      if (isInert()) {
-        return;
-      }
-      if (!appLifecycle.isForeground$.getValue()) {
-        throw new Error('A microphone service cannot start in the background');
-      }
-      if (permissions.getMicrophoneStatus() !== 'granted') {
-        throw new Error('A microphone service requires RECORD_AUDIO');
-      }
-      history.push(notification);
-    },
-    async update(notification) {
-      if (!isInert()) {
-        assertRunning();
-        history.push(notification);
-      }
-    },
-    async stop() {
-      removeNotification();
-    },
+    start: notification => enqueueTask(() => startService(notification)),
+    update: notification => enqueueTask(() => updateService(notification)),
+    stop: () => enqueueTask(async () => removeNotification()),
     async pressStop() {
-      assertRunning();
+      if (!getNotification()) {
+        throw new Error('The foreground service is not running');
+      }
       stopRequests.emit();
       await flushPromises();
     },

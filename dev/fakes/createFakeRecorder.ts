@@ -1,5 +1,6 @@
 import {clamp} from '@helpers/clamp';
 import {createEmitter} from '@helpers/createEmitter';
+import {createTaskQueue} from '@helpers/createTaskQueue';
 import {addInterruptionDetection} from '@nativeModules/addInterruptionDetection';
 import type {AppLifecycle} from '@nativeModules/AppLifecycle';
 import type {DeviceInfo} from '@nativeModules/DeviceInfo';
@@ -18,6 +19,7 @@ import {
   type SoundName,
 } from './audio/soundFrames';
 import {createCallFaults} from './createCallFaults';
+import type {FakeAudioPlayer} from './createFakeAudioPlayer';
 import type {FakeClock} from './createFakeClock';
 import type {FakeDisk} from './createFakeDisk';
 import {createFakeEncoder, type FakeEncoder} from './createFakeEncoder';
@@ -61,6 +63,7 @@ export interface FakeRecorder extends Recorder {
   emitFault(fault: RecorderFault, segment: LevelSegment): Promise<void>;
   /** Applies until it is set to null. */
   setFault(fault: RecorderFault | null): void;
+  /** The failed start leaves an empty file. */
   failNextStart(error?: Error): void;
   /** Returns the function that lets start() continue. */
   holdNextStart(): () => void;
@@ -73,6 +76,7 @@ export interface FakeRecorder extends Recorder {
 interface Dependencies {
   appLifecycle: AppLifecycle;
   appProcess: FakeProcess;
+  audioPlayer: FakeAudioPlayer;
   clock: FakeClock;
   disk: FakeDisk;
   fileSystem: FileSystem;
@@ -90,9 +94,10 @@ interface Capture {
 
 export function createFakeRecorder(dependencies: Dependencies): FakeRecorder {
   const {appLifecycle, appProcess, clock, disk} = dependencies;
-  const {foregroundService, permissions, platform} = dependencies;
+  const {audioPlayer, foregroundService, permissions, platform} = dependencies;
   const samples = createEmitter<LevelSample>();
   const startFaults = createCallFaults('Recorder.start');
+  const enqueueTask = createTaskQueue();
   const startedPaths: string[] = [];
   const queuedSamples: LevelSample[] = [];
   let capture: Capture | null = null;
@@ -121,21 +126,42 @@ export function createFakeRecorder(dependencies: Dependencies): FakeRecorder {
     }
   }
 
+  async function startCapture(path: string) {
+    try {
+      await startFaults.applyFaults();
+    } catch (error) {
+      // Both platforms create the file before they open the microphone.
+      disk.writeBytes(path, new Uint8Array());
+      throw error;
+    }
+    assertCanStart(path);
+    const encoder = createFakeEncoder(disk, path);
+    capture = {encoder, startedAtMs: clock.getNowMs(), meterDb: SILENCE_DB};
+    startedPaths.push(path);
+    if (platform === 'android') {
+      // The meter timer first fires at once, before any audio is measured.
+      queuedSamples.push({levelDbfs: SILENCE_DBFS, positionMs: 0});
+    }
+  }
+
+  async function stopCapture() {
+    if (!capture) {
+      return;
+    }
+    capture.encoder.flush();
+    capture = null;
+    queuedSamples.length = 0;
+    if (platform === 'ios') {
+      // The player shares the audio session, which the stop deactivates.
+      audioPlayer.endPlayback();
+    }
+  }
+
   const driver: RecorderDriver = {
     positionClock: platform === 'ios' ? 'audio' : 'wall',
     onLevel: samples.subscribe,
-    async start(path) {
-      await startFaults.applyFaults();
-      assertCanStart(path);
-      const encoder = createFakeEncoder(disk, path);
-      capture = {encoder, startedAtMs: clock.getNowMs(), meterDb: SILENCE_DB};
-      startedPaths.push(path);
-    },
-    async stop() {
-      capture?.encoder.flush();
-      capture = null;
-      queuedSamples.length = 0;
-    },
+    start: path => enqueueTask(() => startCapture(path)),
+    stop: () => enqueueTask(stopCapture),
   };
 
   appProcess.onKill(() => {
@@ -184,17 +210,23 @@ export function createFakeRecorder(dependencies: Dependencies): FakeRecorder {
   }
 
   async function deliverSamples() {
-    while (queuedSamples[0]) {
-      const sample = queuedSamples[0];
-      queuedSamples.shift();
-      samples.emit(sample);
-    }
-    await flushPromises();
+    // The promise work may start a capture, which queues its initial sample.
+    do {
+      while (queuedSamples[0]) {
+        const sample = queuedSamples[0];
+        queuedSamples.shift();
+        samples.emit(sample);
+      }
+      await flushPromises();
+    } while (queuedSamples.length > 0);
   }
 
   async function emitLevel(segment: LevelSegment) {
     // Lets a start() that the caller did not await finish first.
     await flushPromises();
+    if (activeFault !== 'threadBlocked') {
+      await deliverSamples();
+    }
     for (let remainingMs = segment.durationMs; remainingMs > 0;) {
       const stepMs = Math.min(remainingMs, msUntilSample);
       const isBlocked = activeFault === 'threadBlocked';

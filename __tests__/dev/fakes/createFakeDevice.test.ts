@@ -165,6 +165,27 @@ test('foregroundService rejects a start without microphone access', async () => 
   );
 });
 
+test('foregroundService ignores an update after a stop', async () => {
+  const {foregroundService} = createFakeDevice();
+  await foregroundService.start(NOTIFICATION);
+  await foregroundService.stop();
+
+  await foregroundService.update(NOTIFICATION);
+
+  expect(foregroundService.getNotification()).toBeNull();
+});
+
+test('foregroundService applies a stop after the pending start', async () => {
+  const {foregroundService} = createFakeDevice();
+
+  await Promise.all([
+    foregroundService.start(NOTIFICATION),
+    foregroundService.stop(),
+  ]);
+
+  expect(foregroundService.getNotification()).toBeNull();
+});
+
 test('shareSheet rejects a file outside the cache directory', async () => {
   const {fileSystem, shareSheet} = createFakeDevice();
   await fileSystem.writeText('/documents/a', 'abc');
@@ -199,6 +220,48 @@ describe('audioPlayer', () => {
     expect(onEnded).toHaveBeenCalledTimes(1);
   });
 
+  test('keeps the file loaded after its end', async () => {
+    const {audioPlayer, clock, disk} = createFakeDevice();
+    disk.writeBytes('/documents/a.m4a', await createClip());
+
+    await audioPlayer.play('/documents/a.m4a');
+    await clock.advance(3000);
+
+    expect(audioPlayer.getPlayback()).toMatchObject({
+      path: '/documents/a.m4a',
+      isPlaying: false,
+    });
+  });
+
+  test('applies a stop after the pending play', async () => {
+    const {audioPlayer, disk} = createFakeDevice();
+    disk.writeBytes('/documents/a.m4a', await createClip());
+
+    await Promise.all([
+      audioPlayer.play('/documents/a.m4a'),
+      audioPlayer.stop(),
+    ]);
+
+    expect(audioPlayer.getPlayback()).toBeNull();
+  });
+
+  test.each([
+    ['android', true],
+    ['ios', false],
+  ])(
+    'on %s, a stop of the recorder leaves isPlaying %s',
+    async (platform, isPlaying) => {
+      const {audioPlayer, disk, recorder} = createFakeDevice({platform});
+      disk.writeBytes('/documents/a.m4a', await createClip());
+      await recorder.start('/documents/capture.aac');
+      await audioPlayer.play('/documents/a.m4a');
+
+      await recorder.stop();
+
+      expect(audioPlayer.getPlayback().isPlaying).toBe(isPlaying);
+    },
+  );
+
   test('rejects a truncated file', async () => {
     const {audioPlayer, disk} = createFakeDevice();
     disk.writeBytes('/documents/a.m4a', (await createClip()).slice(0, -10));
@@ -229,6 +292,16 @@ describe('archiver', () => {
 
     const entries = unzipSync(disk.readBytes(request.targetPath));
     expect(strFromU8(entries['clips/a'])).toBe('abc');
+  });
+
+  test('replaces an existing file at targetPath', async () => {
+    const {archiver, disk, request} = await prepareArchive();
+    await archiver.createZip(request);
+    const sizeBytes = disk.getSizeBytes(request.targetPath);
+
+    await archiver.createZip(request);
+
+    expect(disk.getSizeBytes(request.targetPath)).toBe(sizeBytes);
   });
 
   test('rejects a held call when signal aborts', async () => {

@@ -13,9 +13,11 @@ const CAPTURE_PATH = '/documents/capture.aac';
 
 async function startCapture(options?: FakeDeviceOptions) {
   const device = createFakeDevice(options);
+  await device.recorder.start(CAPTURE_PATH);
+  // Delivers Android's initial sample, which has its own test.
+  await device.recorder.emitLevel({levelDb: 35, durationMs: 0});
   const samples = [];
   device.recorder.onLevel(sample => samples.push(sample));
-  await device.recorder.start(CAPTURE_PATH);
   const readFrames = () => splitAdtsFrames(device.disk.readBytes(CAPTURE_PATH));
   return {...device, samples, readFrames};
 }
@@ -138,6 +140,40 @@ test('silences a background Android app that has no service', async () => {
   await recorder.emitLevel({levelDb: 70, durationMs: 100});
 
   expect(samples[0].levelDbfs).toBe(-160);
+});
+
+test.each([
+  ['android', {levelDbfs: -160, positionMs: 0}],
+  ['ios', {levelDbfs: -20, positionMs: 100}],
+])('starts a capture on %s with the sample %j', async (platform, expected) => {
+  const {recorder} = createFakeDevice({platform});
+  const onLevel = jest.fn();
+  recorder.onLevel(onLevel);
+  await recorder.start(CAPTURE_PATH);
+
+  await recorder.emitLevel({levelDb: 70, durationMs: 100});
+
+  expect(onLevel).toHaveBeenNthCalledWith(1, expected);
+});
+
+test('applies a stop after the pending start', async () => {
+  const {recorder} = createFakeDevice();
+  const releaseStart = recorder.holdNextStart();
+  const calls = [recorder.start(CAPTURE_PATH), recorder.stop()];
+
+  releaseStart();
+  await Promise.all(calls);
+
+  expect(recorder.isCapturing()).toBe(false);
+});
+
+test('leaves an empty file after a failed start', async () => {
+  const {disk, recorder} = createFakeDevice();
+  recorder.failNextStart();
+
+  await expect(recorder.start(CAPTURE_PATH)).rejects.toThrow('Simulated');
+
+  expect(disk.getSizeBytes(CAPTURE_PATH)).toBe(0);
 });
 
 test('rejects a second start', async () => {
