@@ -10,6 +10,24 @@ test('iOS playback keeps the audio session category during a capture', () => {
   );
 });
 
+test('the iOS recorder reads no field of AudioSet', () => {
+  expect(soundSource).toMatch(
+    /func startRecorder\(.*\{\n(\s*\/\/.*\n)*\s*let audioSets: AudioSet\? = nil/,
+  );
+});
+
+test('the iOS recorder defaults to the low preset', () => {
+  expect(soundSource).toContain('audioSets?.AudioQuality ?? .low');
+});
+
+test('every start attempt on iOS defaults to the measurement mode', () => {
+  const defaultModes = soundSource.match(
+    /(?<=getAudioSessionMode\) \?\? )\.\w+/g,
+  );
+
+  expect(new Set(defaultModes)).toEqual(new Set(['.measurement']));
+});
+
 test('the iOS meter timer runs in the common run loop modes', () => {
   expect(soundSource).toMatch(
     /if let timer = self\.recordTimer \{\s+RunLoop\.main\.add\(timer, forMode: \.common\)/,

@@ -14,15 +14,18 @@ import {SILENCE_DBFS, type LevelSample, type RecorderDriver} from '../Recorder';
 const FULL_SCALE_DBFS = 0;
 const IS_METERING_ENABLED = true;
 
+/**
+ * Applies to Android. The patched iOS recorder ignores it, and always uses the
+ * same preset in measurement mode, which has no automatic gain control.
+ */
 const AUDIO_SET: AudioSet = {
-  // 22,050 Hz, mono and 64 kbps on both platforms.
+  // 22,050 Hz, mono and 64 kbps.
   AudioQuality: 'low',
   AudioEncoderAndroid: AudioEncoderAndroidType.AAC,
   // iOS selects ADTS from the path's .aac extension.
   OutputFormatAndroid: OutputFormatAndroidType.AAC_ADTS,
-  // This source and this mode disable automatic gain control.
+  // This source disables automatic gain control.
   AudioSourceAndroid: AudioSourceAndroidType.VOICE_RECOGNITION,
-  AVModeIOS: 'measurement',
 };
 
 export function createRecorderDriver(sound: typeof Sound): RecorderDriver {
