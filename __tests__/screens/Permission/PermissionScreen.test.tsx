@@ -42,7 +42,7 @@ describe('first launch', () => {
   test('explains the locked screen instead on iOS', async () => {
     await renderFirstLaunch({platform: 'ios'});
 
-    expect(screen.getByText('Works with the screen locked')).toBeOnTheScreen();
+    expect(screen.getByText('Works while locked')).toBeOnTheScreen();
     expect(screen.queryByText('Notifications')).toBeNull();
   });
 

@@ -1,19 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/AppText';
 import {useFormatters} from '@hooks/useFormatters';
 import {FONT_FAMILIES} from '@styles/typography';
+import {useIsNarrowWindow} from '../hooks/useIsNarrowWindow';
 import {useLiveReading} from '../hooks/useLiveReading';
 import {useMonitoringStatus} from '../hooks/useMonitoringStatus';
 
-/** Below it, three digits at full size leave no room for Leq and peak. */
-const MIN_WINDOW_WIDTH_FOR_FULL_SIZE = 360;
 const NO_LEVEL_TEXT = '–';
 
 export function CurrentLevel() {
   const {t} = useTranslation();
   const {formatDecibels, formatLevel} = useFormatters();
-  const {width} = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const {phase} = useMonitoringStatus();
   const reading = useLiveReading();
   // A paused session keeps its last reading, which is no longer current.
@@ -34,7 +33,7 @@ export function CurrentLevel() {
         tone={levelDb === undefined ? 'secondary' : levelTone}
         isTabular
         style={[
-          width < MIN_WINDOW_WIDTH_FOR_FULL_SIZE && styles.compactLevel,
+          isNarrowWindow && styles.compactLevel,
           levelDb === undefined && styles.noLevel,
         ]}>
         {levelDb === undefined ? NO_LEVEL_TEXT : formatLevel(levelDb)}

@@ -6,6 +6,7 @@ import {useFormatters} from '@hooks/useFormatters';
 import {useSettings} from '@modules/settings/hooks/useSettings';
 import {useUpdateSettings} from '@modules/settings/hooks/useUpdateSettings';
 import {SETTING_RANGES} from '@modules/settings/types/Settings';
+import {useIsNarrowWindow} from '../hooks/useIsNarrowWindow';
 
 const {minimum, maximum, step} = SETTING_RANGES.thresholdDb;
 
@@ -14,6 +15,7 @@ export function ThresholdStepper() {
   const {formatDecibels, formatLevel} = useFormatters();
   const {thresholdDb} = useSettings();
   const updateSettings = useUpdateSettings();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View style={styles.stepper}>
@@ -31,6 +33,7 @@ export function ThresholdStepper() {
           threshold: formatDecibels(thresholdDb),
         })}>
         <Measurement
+          size={isNarrowWindow ? 'small' : 'large'}
           value={formatLevel(thresholdDb)}
           unit={t('common.units.decibels')}
         />
@@ -53,5 +56,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: 3,
   },
 });
