@@ -6,7 +6,7 @@ import {pressButton} from '../../../test/renderApp';
 
 jest.useFakeTimers();
 
-const PAUSED_NOTICE = 'Listening is paused while this plays.';
+const PAUSED_NOTICE = 'Listening paused for playback.';
 
 test('plays the clip of a row', async () => {
   const {device, incidents} = await openTimeline({incidents: [{}]});
