@@ -101,6 +101,20 @@ describe.each(['android', 'ios'])('on %s', platform => {
     expect(await app.getOnsetErrorMs(app.listIncidents()[0])).toBeLessThan(100);
   });
 
+  test('a short incident right after a 2 s dropout is kept', async () => {
+    const app = await start();
+    await app.emitQuiet(5000);
+
+    await app.device.recorder.emitFault('stalled', {
+      levelDb: QUIET_DB,
+      durationMs: 2000,
+    });
+    await app.emitQuiet(700);
+    await app.emitIncident(1500);
+
+    expect(app.listIncidents()).toHaveLength(1);
+  });
+
   test('a 2 s dropout is not monitored time', async () => {
     const app = await start();
 

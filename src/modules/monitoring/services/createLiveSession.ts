@@ -28,6 +28,8 @@ export interface LiveSession {
   isActive(): boolean;
   isPlaybackActive(): boolean;
   hasOpenIncident(): boolean;
+  /** True if the open incident has reached minEventMs. */
+  hasQualifyingIncident(): boolean;
   getQuietMs(): number;
   /** Returns the end of the last level, or the current time without a session. */
   getMonitoredUntilMs(): number;
@@ -95,6 +97,7 @@ export function createLiveSession(dependencies: Dependencies): LiveSession {
     isActive: () => tracker !== null && suspensionReason === null,
     isPlaybackActive: () => isPlaybackActive,
     hasOpenIncident: () => status$.value.phase === 'recording',
+    hasQualifyingIncident: () => tracker?.hasQualifyingIncident() ?? false,
     getQuietMs: () => tracker?.getQuietMs() ?? 0,
     getMonitoredUntilMs: () =>
       tracker?.getMonitoredUntilMs() ?? clock.getNowMs(),

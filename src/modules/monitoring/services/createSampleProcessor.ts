@@ -46,6 +46,10 @@ export function createSampleProcessor({
   let foregroundTickCount = 0;
 
   function correctClock(capture: Capture, correction: ClockCorrection) {
+    // Closing would discard the incident. The next window repeats the correction.
+    if (liveSession.hasOpenIncident() && !liveSession.hasQualifyingIncident()) {
+      return;
+    }
     // An open incident's times refer to the current anchor.
     if (correction.kind === 'jump') {
       liveSession.closeIncident();

@@ -29,6 +29,7 @@ export interface SessionTracker {
   pause(reason: PauseReason): void;
   stop(stopTimeMs: number, stopReason: StopReason): void;
   getOpenIncidentStartMs(): number | null;
+  hasQualifyingIncident(): boolean;
   getMonitoredUntilMs(): number;
   /** Returns the time before which levels are ignored. */
   getEarliestLevelMs(): number;
@@ -142,6 +143,8 @@ export function createSessionTracker(
       journal.saveStoppedSession(meter.stop(stopTimeMs, stopReason));
     },
     getOpenIncidentStartMs,
+    hasQualifyingIncident: () =>
+      incidentTracker?.hasQualifyingIncident() ?? false,
     getMonitoredUntilMs: meter.getMonitoredUntilMs,
     getEarliestLevelMs: () => Math.max(lastLevelEndMs, earliestAudioMs),
     getQuietMs: () =>
