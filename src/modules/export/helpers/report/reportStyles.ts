@@ -65,7 +65,7 @@ article { margin-top: 1.75rem; }
 .incidents thead th:first-child { width: 32%; }
 .incidents th:first-child { text-align: left; }
 .incidents tbody { border-top: 1px solid var(--divider); break-inside: avoid; }
-.incidents tbody tr:first-child > * { padding-top: .5rem; vertical-align: top; }
+.incidents tbody tr:first-child > * { padding-top: .5rem; vertical-align: top; white-space: nowrap; }
 .incidents th span { display: inline-block; color: var(--secondary); font-size: .875rem; font-weight: 400; }
 .peak { font-weight: 700; }
 .details { display: flex; align-items: flex-start; gap: .25rem 1.5rem; padding: .25rem 0 .625rem; text-align: left; }
@@ -93,16 +93,19 @@ article { margin-top: 1.75rem; }
   header { padding-inline: .25rem; }
   section { margin-bottom: .75rem; padding: 1rem; }
   h1 { font-size: 2rem; }
-  .period { font-size: 1.0625rem; }
+  .period { font-size: min(1.0625rem, 4.6vw); }
   .figures { grid-template-columns: 1fr 1fr; }
   .figures dt { font-size: .75rem; }
-  .figures dd { font-size: 1.375rem; }
+  .figures dd { font-size: min(1.375rem, 5.5vw); }
   .chart { border-spacing: 1px; font-size: .625rem; line-height: 1rem; }
   /* A cell is too narrow for two digits, so only its colour shows the count. */
   .chart td:is(.low, .medium, .high) { color: transparent; }
+  .chart thead th:nth-child(odd) { color: transparent; }
   .day-heading p { font-size: .75rem; }
-  .incidents thead th { font-size: .6875rem; line-height: 1.25; }
-  .incidents thead th + th { padding-left: .625rem; }
+  .incidents thead th { font-size: min(.6875rem, 3.1vw); line-height: 1.25; }
+  .incidents thead th + th { padding-left: .375rem; }
+  .incidents tbody tr:first-child { font-size: min(1rem, 4vw); }
+  .incidents th span { display: block; font-size: .875em; }
   .incidents thead th:first-child { width: 28%; }
   .details { flex-direction: column; align-items: stretch; }
   .clip { width: auto; text-align: left; }
