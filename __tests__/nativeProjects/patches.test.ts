@@ -34,6 +34,12 @@ test('the iOS meter timer runs in the common run loop modes', () => {
   );
 });
 
+test('the iOS progress timer runs in the common run loop modes', () => {
+  expect(soundSource).toMatch(
+    /if let timer = self\.playTimer \{\s+RunLoop\.main\.add\(timer, forMode: \.common\)/,
+  );
+});
+
 test('Android free space excludes reserved blocks', () => {
   const moduleSource = readProjectFile(
     'node_modules/@dr.pogodin/react-native-fs/android/src/main/java/com/drpogodin/reactnativefs/ReactNativeFsModule.kt',
