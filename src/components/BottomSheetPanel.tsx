@@ -1,41 +1,37 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Animated,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
-import Animated, {
-  Easing,
-  FadeIn,
-  FadeOut,
-  SlideInDown,
-  SlideOutDown,
-} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '@hooks/useAppTheme';
 import {useBackHandler} from '@hooks/useBackHandler';
+import {useTransitionProgress} from '@hooks/useTransitionProgress';
 import {CARD_GAP, SCREEN_PADDING} from '@styles/metrics';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
-// Reanimated skips these animations when the system reduces motion.
-const BACKDROP_ENTERING = FadeIn.duration(200);
-const BACKDROP_EXITING = FadeOut.duration(180);
-const SHEET_ENTERING = SlideInDown.duration(260).easing(
-  Easing.bezier(0.2, 0, 0, 1),
-);
-const SHEET_EXITING = SlideOutDown.duration(180);
-
-export interface BottomSheetPanelProps {
+export interface BottomSheetContent {
   title: string;
   onDismiss: () => void;
   children: ReactNode;
 }
 
+interface BottomSheetPanelProps extends BottomSheetContent {
+  isVisible: boolean;
+  /** Called when the sheet has slid out. */
+  onHidden: () => void;
+}
+
 export function BottomSheetPanel({
+  isVisible,
+  onHidden,
   title,
   onDismiss,
   children,
@@ -43,16 +39,27 @@ export function BottomSheetPanel({
   const {t} = useTranslation();
   const {background} = useAppTheme();
   const insets = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+  const progress = useTransitionProgress(isVisible, {
+    durationMs: 240,
+    animatesOnMount: true,
+    onReachZero: onHidden,
+  });
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [height, 0],
+  });
   useBackHandler(onDismiss);
 
   return (
-    <View aria-modal onAccessibilityEscape={onDismiss} style={styles.fill}>
+    <View
+      aria-modal
+      onAccessibilityEscape={onDismiss}
+      style={[styles.fill, !isVisible && styles.closing]}>
       <Animated.View
-        entering={BACKDROP_ENTERING}
-        exiting={BACKDROP_EXITING}
         style={[
           StyleSheet.absoluteFill,
-          {backgroundColor: background.backdrop},
+          {backgroundColor: background.backdrop, opacity: progress},
         ]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -63,14 +70,13 @@ export function BottomSheetPanel({
           style={[styles.fill, {minHeight: insets.top + CARD_GAP}]}
         />
         <Animated.View
-          entering={SHEET_ENTERING}
-          exiting={SHEET_EXITING}
           style={[
             styles.sheet,
             {
               backgroundColor: background.card,
               paddingLeft: insets.left,
               paddingRight: insets.right,
+              transform: [{translateY}],
             },
           ]}>
           <View style={styles.header}>
@@ -101,6 +107,7 @@ export function BottomSheetPanel({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  closing: {pointerEvents: 'box-only'},
   sheet: {flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28},
   header: {
     flexDirection: 'row',

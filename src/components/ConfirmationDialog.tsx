@@ -1,13 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  Animated,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {Modal} from 'react-native-paper';
-import Animated, {FadeIn} from 'react-native-reanimated';
 import {useAppTheme} from '@hooks/useAppTheme';
+import {useTransitionProgress} from '@hooks/useTransitionProgress';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {ModalPortal} from './ModalPortal';
 
-const ENTERING = FadeIn.duration(150);
 const MAX_HEIGHT_RATIO = 0.75;
 
 interface ConfirmationDialogProps {
@@ -37,13 +42,14 @@ export function ConfirmationDialog({
   const {t} = useTranslation();
   const {background} = useAppTheme();
   const {height} = useWindowDimensions();
+  const opacity = useTransitionProgress(isVisible, {durationMs: 150});
   if (!isVisible) {
     return null;
   }
 
   return (
     <ModalPortal>
-      <Animated.View entering={ENTERING} style={StyleSheet.absoluteFill}>
+      <Animated.View style={[StyleSheet.absoluteFill, {opacity}]}>
         {/* Paper's Dialog cannot translate the label of its backdrop. */}
         <Modal
           visible

@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {Animated, StyleSheet, View} from 'react-native';
 import {useAppTheme} from '@hooks/useAppTheme';
+import {useTransitionProgress} from '@hooks/useTransitionProgress';
 import {RowText, type RowTextProps} from './RowText';
 import {TouchableRow} from './TouchableRow';
 
@@ -22,14 +22,12 @@ export function SwitchRow({
   onValueChange,
 }: SwitchRowProps) {
   const {background, foreground, border} = useAppTheme();
-  const thumbStyle = useAnimatedStyle(
-    () => ({
-      transform: [
-        {translateX: withTiming(value ? THUMB_TRAVEL : 0, {duration: 150})},
-      ],
-    }),
-    [value],
-  );
+  const translateX = useTransitionProgress(value, {
+    durationMs: 150,
+  }).interpolate({
+    inputRange: [0, 1],
+    outputRange: [0, THUMB_TRAVEL],
+  });
 
   return (
     <TouchableRow
@@ -48,7 +46,7 @@ export function SwitchRow({
           style={[
             styles.thumb,
             {backgroundColor: value ? foreground.onBrand : background.card},
-            thumbStyle,
+            {transform: [{translateX}]},
           ]}
         />
       </View>

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   type ToastAnimationConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
+import {useReducedMotion} from '@hooks/useReducedMotion';
 import {CARD_RADIUS, SCREEN_PADDING} from '@styles/metrics';
 import {NoticeBanner, type NoticeSeverity} from './NoticeBanner';
 

@@ -1,8 +1,8 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
-import {useReducedMotion} from 'react-native-reanimated';
 import {useAppTheme} from '@hooks/useAppTheme';
+import {useReducedMotion} from '@hooks/useReducedMotion';
 import {createNavigationTheme} from './createNavigationTheme';
 import type {RootStackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';

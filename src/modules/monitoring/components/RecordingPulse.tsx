@@ -1,32 +1,49 @@
 import {useIsFocused} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
-import Animated, {
-  useReducedMotion,
-  type CSSAnimationProperties,
-} from 'react-native-reanimated';
+import {useEffect, useState} from 'react';
+import {Animated, Easing, StyleSheet, View} from 'react-native';
 import {useAppTheme} from '@hooks/useAppTheme';
+import {useReducedMotion} from '@hooks/useReducedMotion';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
-  animationName: {
-    from: {opacity: 0.6, transform: [{scale: 0.55}]},
-    to: {opacity: 0, transform: [{scale: 1.25}]},
-  },
-  animationDuration: 1200,
-  animationIterationCount: 'infinite',
-  animationTimingFunction: 'ease-out',
-};
+const PULSE_DURATION_MS = 1200;
 
 export function RecordingPulse() {
   const backgroundColor = useAppTheme().foreground.error;
-  const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
+  const isPulsing = useIsFocused() && !isMotionReduced;
+  const [progress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    if (!isPulsing) {
+      return undefined;
+    }
+    // A natively driven loop costs no work on the JS thread.
+    const pulse = Animated.loop(
+      Animated.timing(progress, {
+        toValue: 1,
+        duration: PULSE_DURATION_MS,
+        easing: Easing.out(Easing.ease),
+        useNativeDriver: true,
+      }),
+    );
+    pulse.start();
+    return () => pulse.reset();
+  }, [isPulsing, progress]);
+
+  const opacity = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [0.6, 0],
+  });
+  const scale = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [0.55, 1.25],
+  });
   return (
     <View style={styles.container}>
       <Animated.View
         style={[
           styles.halo,
           {backgroundColor},
-          isFocused && !isMotionReduced && PULSE_ANIMATION,
+          isPulsing && {opacity, transform: [{scale}]},
         ]}
       />
       <View style={[styles.dot, {backgroundColor}]} />

@@ -1,0 +1,20 @@
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+/** Follows the system setting. Components read it with useReducedMotion. */
+export function useSystemReducedMotion(): boolean {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => {
+      if (isEnabled) {
+        setIsMotionReduced(true);
+      }
+    });
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+  return isMotionReduced;
+}
