@@ -1,6 +1,5 @@
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
   testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   // The first test of a file also pays for transforming the app's modules.
