@@ -2,6 +2,7 @@ import {sumIntervalsMs} from '@modules/monitoring/helpers/sumIntervalsMs';
 import {createFakeDevice} from '../../../../dev/fakes/createFakeDevice';
 import {
   ALL_DATES,
+  launchServices,
   QUIET_DB,
   SETTLE_MS,
   startMonitoring,
@@ -130,3 +131,23 @@ describe.each(['android', 'ios'])('on %s', platform => {
     ).toBeCloseTo(8000, -3);
   });
 });
+
+test.each([
+  [200, -HOUR_MS],
+  [200, HOUR_MS],
+  [2000, -HOUR_MS],
+  [2000, -3000],
+])(
+  'a clock change %d ms into an Android capture, by %d ms, keeps later onsets',
+  async (delayMs, offsetMs) => {
+    const app = await launchServices();
+    await app.controller.start();
+    await app.emitQuiet(delayMs);
+
+    app.device.clock.jump(offsetMs);
+    await app.emitQuiet(20_000);
+    await app.emitIncident();
+
+    expect(await app.getOnsetErrorMs(app.listIncidents()[0])).toBeLessThan(250);
+  },
+);

@@ -158,3 +158,26 @@ test('reads the same amount for a clip late in a capture as for an early one', a
 
   expect(lateByteCount).toBeLessThan(earlyByteCount * 1.2);
 });
+
+describe('a calibration change during an incident', () => {
+  async function changeCalibrationAfter(noiseMs) {
+    const app = await startMonitoring();
+    await app.emitNoise(noiseMs);
+    app.settingsRepository.updateSettings({calibrationOffsetDb: 10});
+    await app.emitIncident(2000);
+    return app.listIncidents();
+  }
+
+  test('splits it, so that each record names the offset of its levels', async () => {
+    expect(await changeCalibrationAfter(3000)).toMatchObject([
+      {durationMs: 3000, peakDb: LOUD_DB, calibrationOffsetDb: 0},
+      {durationMs: 2000, peakDb: LOUD_DB + 10, calibrationOffsetDb: 10},
+    ]);
+  });
+
+  test('leaves the levels of a discarded first part out of the second', async () => {
+    expect(await changeCalibrationAfter(500)).toMatchObject([
+      {leqDb: expect.closeTo(LOUD_DB + 10)},
+    ]);
+  });
+});

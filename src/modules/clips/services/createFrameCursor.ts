@@ -12,6 +12,9 @@ const RETAINED_READING_COUNT = 2000;
 const COMPARED_READING_COUNT = 3;
 /** A file size that takes longer to arrive cannot be assigned to a time. */
 const MAX_READING_LATENCY_MS = 1000;
+/** A write delay outside this range comes from a clock change or a dropout. */
+const MIN_WRITE_DELAY_MS = -200;
+const MAX_WRITE_DELAY_MS = 1500;
 
 /** How much audio the file held at timeMs. */
 interface LengthReading {
@@ -29,10 +32,10 @@ export interface FrameCursor {
   /** Returns a known frame location at or before `frameIndex`. */
   findSeekLocation(frameIndex: number): FrameLocation;
   /**
-   * Returns how far the audio had run ahead of the system clock at `timeMs`.
-   * It is relative to the first readings, which cancels the write delay.
+   * Returns the position in the audio of the sound at system time `timeMs`. The
+   * two clocks drift apart, so it follows the readings near that time.
    */
-  getAudioDriftMs(timeMs: number): number;
+  findAudioMs(timeMs: number, captureStartMs: number): number;
 }
 
 interface Dependencies {
@@ -116,9 +119,9 @@ export function createFrameCursor(
       );
       return locations[tailIndex - 1] ?? fileStart;
     },
-    getAudioDriftMs(timeMs) {
+    findAudioMs(timeMs, captureStartMs) {
       if (readings.length === 0) {
-        return 0;
+        return timeMs - captureStartMs;
       }
       // Later readings are preferred, because they include a preceding dropout.
       const tailIndex = findTailIndex(
@@ -130,13 +133,27 @@ export function createFrameCursor(
         startIndex,
         startIndex + COMPARED_READING_COUNT,
       );
+      const offsetMs = Math.max(
+        ...nearbyReadings.map(reading => reading.audioMs - reading.timeMs),
+      );
       return (
-        getLargestOffsetMs(nearbyReadings) - getLargestOffsetMs(initialReadings)
+        timeMs +
+        offsetMs +
+        estimateWriteDelayMs(initialReadings, captureStartMs)
       );
     },
   };
 }
 
-function getLargestOffsetMs(readings: LengthReading[]): number {
-  return Math.max(...readings.map(({audioMs, timeMs}) => audioMs - timeMs));
+/** The clocks have not drifted yet at the first readings, so their lag is the delay. */
+function estimateWriteDelayMs(
+  initialReadings: LengthReading[],
+  captureStartMs: number,
+): number {
+  const delaysMs = initialReadings
+    .map(({timeMs, audioMs}) => timeMs - captureStartMs - audioMs)
+    .filter(
+      delayMs => delayMs >= MIN_WRITE_DELAY_MS && delayMs <= MAX_WRITE_DELAY_MS,
+    );
+  return delaysMs.length > 0 ? Math.min(...delaysMs) : 0;
 }

@@ -30,7 +30,7 @@ export interface DetectorStep {
   state: DetectorState;
   /**
    * An incident that ended at this sample and is long enough to keep. If `state`
-   * is still recording, the incident was split at the maximum length.
+   * is still recording, the incident was split.
    */
   endedIncident: DetectedIncident | null;
 }
@@ -116,14 +116,14 @@ function advanceRecording(
       : {state, endedIncident: null};
   }
 
-  const hasExceededMaxLength =
-    level.endMs - incident.startMs > settings.maxClipMs;
-  const onset = hasExceededMaxLength ? createOnset(level, settings) : incident;
+  // A record names one calibration offset, so a change of it splits too.
+  const isSplit =
+    level.endMs - incident.startMs > settings.maxClipMs ||
+    settings.calibrationOffsetDb !== incident.calibrationOffsetDb;
+  const onset = isSplit ? createOnset(level, settings) : incident;
   return {
     state: {phase: 'recording', incident: {...onset, endMs: level.endMs}},
-    endedIncident: hasExceededMaxLength
-      ? getQualifyingIncident(state, settings)
-      : null,
+    endedIncident: isSplit ? getQualifyingIncident(state, settings) : null,
   };
 }
 

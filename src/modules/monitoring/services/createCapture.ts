@@ -36,10 +36,10 @@ export function createCapture(
   const sampleClock = createSampleClock();
 
   function toAudioMs(timeMs: number): number {
-    const positionMs = timeMs - sampleClock.getAnchorMs();
+    const anchorMs = sampleClock.getAnchorMs();
     return recorder.positionClock === 'audio'
-      ? positionMs
-      : positionMs + cursor.getAudioDriftMs(timeMs);
+      ? timeMs - anchorMs
+      : cursor.findAudioMs(timeMs, anchorMs);
   }
 
   return {

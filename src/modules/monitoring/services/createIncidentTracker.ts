@@ -19,8 +19,9 @@ const POST_ROLL_MS = 1000;
 
 interface TrackedIncident {
   id: string;
+  startMs: number;
   meter: IncidentMeter;
-  /** Set when the incident continues one that reached the maximum length. */
+  /** Set when the incident continues one that was split. */
   startFrameIndex: number | null;
 }
 
@@ -118,12 +119,13 @@ export function createIncidentTracker({
           : endMs + POST_ROLL_MS;
         endedDraft = createDraft(step.endedIncident, tracked, clipEndMs);
       }
-      if (endedDraft || !openIncident) {
+      if (openIncident?.startMs !== tracked?.startMs) {
         tracked = null;
       }
       if (openIncident) {
         tracked ??= {
           id: generateId(),
+          startMs: openIncident.startMs,
           meter: createIncidentMeter(openIncident.startMs),
           startFrameIndex: endedDraft?.clipRange.endFrameIndex ?? null,
         };
