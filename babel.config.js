@@ -10,8 +10,6 @@ const alias = Object.fromEntries(
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // Metro does not tree-shake, so this imports only the Paper components in use.
-  env: {production: {plugins: ['react-native-paper/babel']}},
   plugins: [
     ['module-resolver', {alias}],
     // zod uses `export * as`, which the React Native preset does not transform.
