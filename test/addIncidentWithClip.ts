@@ -4,29 +4,40 @@ import {createIncident} from './createIncident';
 const PRE_ROLL_MS = 2000;
 const POST_ROLL_MS = 1000;
 
-/** Stores an incident with a level curve and a playable clip, and returns it. */
-export async function addIncidentWithClip(device, services, overrides = {}) {
-  const {audioFiles, incidentRepository} = services;
-  const record = createIncident({audioUnavailableReason: null, ...overrides});
-  const incident = {
-    ...record,
-    audioUri: audioFiles.getAudioUri(record.id),
+/**
+ * Stores an incident with a level curve and a playable clip, and returns it.
+ * With `sizeBytes`, the clip file has that many zero bytes instead of audio.
+ */
+export async function addIncidentWithClip(
+  {audioFiles, incidentRepository, native},
+  {sizeBytes = undefined, ...overrides} = {},
+) {
+  const {id, durationMs, peakDb} = createIncident(overrides);
+  const audioUri = audioFiles.getAudioUri(id);
+  const clipDurationMs = PRE_ROLL_MS + durationMs + POST_ROLL_MS;
+  const incident = createIncident({
+    id,
+    audioUri,
+    audioUnavailableReason: null,
     preRollMs: PRE_ROLL_MS,
-    clipDurationMs: PRE_ROLL_MS + record.durationMs + POST_ROLL_MS,
-  };
-  const clip = await synthesizeClip(
-    Array(Math.round(incident.clipDurationMs / 100)).fill({
-      sound: 'thump',
-      levelDb: incident.peakDb,
-    }),
-  );
+    clipDurationMs,
+    ...overrides,
+  });
+  const levels = Array(Math.round(clipDurationMs / 100)).fill({
+    sound: 'thump',
+    levelDb: peakDb,
+  });
+  const clip =
+    sizeBytes === undefined
+      ? await synthesizeClip(levels)
+      : new Uint8Array(sizeBytes);
+  const levelSampleCount = Math.min(Math.ceil(durationMs / 250), 2400);
+
   await audioFiles.createDirectories();
-  device.fileSystem.writeBytes(audioFiles.getClipPath(incident.audioUri), clip);
+  native.fileSystem.writeBytes(audioFiles.getClipPath(audioUri), clip);
   incidentRepository.addIncident(
     incident,
-    Array(Math.min(Math.ceil(incident.durationMs / 250), 2400)).fill(
-      incident.peakDb,
-    ),
+    Array(levelSampleCount).fill(peakDb),
   );
   return incident;
 }

@@ -8,8 +8,8 @@ export const LOUD_DB = 70;
 export const SETTLE_MS = 7000;
 export const ALL_DATES = {from: '2000-01-01', to: '2100-01-01'};
 
-/** Launches the app without its UI, and waits for recovery. */
-export async function launchServices({
+/** Creates the app's services on a fake device. Recovery is still running. */
+export function createServices({
   device = createFakeDevice(),
   settings = undefined,
 } = {}) {
@@ -17,8 +17,14 @@ export async function launchServices({
   if (settings) {
     services.settingsRepository.updateSettings(settings);
   }
-  await services.recoveryCompletion;
   return bindServices(device, services);
+}
+
+/** Launches the app without its UI, and waits for recovery. */
+export async function launchServices(options = {}) {
+  const app = createServices(options);
+  await app.recoveryCompletion;
+  return app;
 }
 
 /** Launches, starts a session and passes 3 s of quiet. */

@@ -1,3 +1,4 @@
+import './setUpRendering';
 import {render} from '@testing-library/react-native';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {I18nextProvider} from 'react-i18next';

@@ -1,3 +1,4 @@
+import './failOnConsoleOutput';
 import fc from 'fast-check';
 
 fc.configureGlobal({seed: 20270111});

@@ -18,8 +18,8 @@ test('Start without microphone access opens the Permission screen', async () => 
 });
 
 test('Start without microphone access does not begin monitoring', async () => {
-  const {device, services} = await pressStartWithoutAccess();
+  const {device, getStatus} = await pressStartWithoutAccess();
 
-  expect(services.monitoringController.status$.getValue().phase).toBe('idle');
+  expect(getStatus().phase).toBe('idle');
   expect(device.recorder.startedPaths).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {renderListeningApp} from '../../test/openScreens';
 import {pressButton, runInAct} from '../../test/renderApp';
-import {renderListeningApp} from '../../test/renderListeningApp';
 
 test('the state chip shows Recording during a loud sound', async () => {
   const app = await renderListeningApp();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {renderListeningApp} from '../../test/openScreens';
 import {pressButton, runInAct} from '../../test/renderApp';
-import {renderListeningApp} from '../../test/renderListeningApp';
 
 // 100 ms does not trigger a recording; 400 ms does, and is then discarded.
 describe.each([100, 400])('a tap of %i ms', durationMs => {

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Path} from 'react-native-svg';
+import {renderListeningApp} from '../../test/openScreens';
 import {runInAct} from '../../test/renderApp';
-import {renderListeningApp} from '../../test/renderListeningApp';
 
 /** The curve is drawn only after its plot has been measured. */
 function layOutChart() {

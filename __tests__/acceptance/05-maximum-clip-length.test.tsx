@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {renderListeningApp} from '../../test/openScreens';
 import {pressButton, runInAct} from '../../test/renderApp';
-import {renderListeningApp} from '../../test/renderListeningApp';
 
 test('150 s of music with a 1 min maximum gives three consecutive incidents', async () => {
   const app = await renderListeningApp({settings: {maxClipMs: 60_000}});

@@ -1,29 +1,25 @@
 import {screen} from '@testing-library/react-native';
+import {openIncidentDetail, ROW_NAME} from '../../test/openScreens';
 import {
-  getNoteInput,
-  getTagCheckbox,
-  openIncidentDetail,
-  pressTag,
-  ROW_NAME,
-  typeNote,
-} from '../../test/openReview';
-import {pressButton, renderApp} from '../../test/renderApp';
-
-jest.useFakeTimers();
+  pressButton,
+  pressControl,
+  relaunchApp,
+  typeText,
+} from '../../test/renderApp';
 
 const NOTE = 'Above the bedroom. It woke the baby.';
 
 async function annotateIncident() {
   const app = await openIncidentDetail();
-  await pressTag('Footsteps');
-  await typeNote(NOTE);
+  await pressControl('checkbox', 'Footsteps');
+  await typeText('Note', NOTE);
   await pressButton('Back');
   return app;
 }
 
 function expectAnnotations() {
-  expect(getTagCheckbox('Footsteps')).toBeChecked();
-  expect(getNoteInput()).toHaveDisplayValue(NOTE);
+  expect(screen.getByRole('checkbox', {name: 'Footsteps'})).toBeChecked();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue(NOTE);
 }
 
 test('keeps the tag and the note when the incident is reopened', async () => {
@@ -36,9 +32,8 @@ test('keeps the tag and the note when the incident is reopened', async () => {
 
 test('keeps the tag and the note after a relaunch', async () => {
   const {device} = await annotateIncident();
-  screen.unmount();
 
-  await renderApp({device: device.relaunch()});
+  await relaunchApp(device);
   await pressButton('Timeline');
   await pressButton(ROW_NAME);
 

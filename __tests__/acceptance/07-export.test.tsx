@@ -1,8 +1,8 @@
 import {readWorkbook} from '../../test/exportFiles';
-import {pressAndShare, renderExportScreen} from '../../test/renderExportScreen';
+import {openExport, pressAndShare} from '../../test/openScreens';
 
 async function exportAllRecords() {
-  const {device} = await renderExportScreen([
+  const {device} = await openExport([
     {startedAt: '2026-03-09T01:00:00Z', durationMs: 3000, peakDb: 70},
     {startedAt: '2026-03-09T23:59:58Z', durationMs: 4500, peakDb: 74.6},
     {startedAt: '2026-03-10T02:00:00Z', durationMs: 1200, peakDb: 61},

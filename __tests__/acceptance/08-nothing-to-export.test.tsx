@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {renderExportScreen} from '../../test/renderExportScreen';
+import {openExport} from '../../test/openScreens';
 
 test('says that an empty app has nothing to export', async () => {
-  await renderExportScreen([]);
+  await openExport([]);
 
   expect(screen.getByText('Nothing to export')).toBeOnTheScreen();
 });
@@ -10,7 +10,7 @@ test('says that an empty app has nothing to export', async () => {
 test.each(['Export to Excel', 'Export with audio and report'])(
   'disables "%s"',
   async name => {
-    await renderExportScreen([]);
+    await openExport([]);
 
     expect(screen.getByRole('button', {name})).toBeDisabled();
   },

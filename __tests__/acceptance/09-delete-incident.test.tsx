@@ -1,8 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {openIncidentDetail, ROW_NAME} from '../../test/openReview';
+import {openIncidentDetail, ROW_NAME} from '../../test/openScreens';
 import {pressButton} from '../../test/renderApp';
-
-jest.useFakeTimers();
 
 test('returns to Timeline without the row after a confirmed deletion', async () => {
   await openIncidentDetail();
@@ -15,8 +13,8 @@ test('returns to Timeline without the row after a confirmed deletion', async () 
 });
 
 test('removes the audio file after a confirmed deletion', async () => {
-  const {device, services, incident} = await openIncidentDetail();
-  const clipPath = services.audioFiles.getClipPath(incident.audioUri);
+  const {device, audioFiles, incident} = await openIncidentDetail();
+  const clipPath = audioFiles.getClipPath(incident.audioUri);
   expect(await device.fileSystem.exists(clipPath)).toBe(true);
 
   await pressButton('Delete incident');

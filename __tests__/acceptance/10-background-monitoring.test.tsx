@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {renderListeningApp} from '../../test/openScreens';
 import {pressButton, runInAct} from '../../test/renderApp';
-import {renderListeningApp} from '../../test/renderListeningApp';
 
 async function makeNoiseWhileLocked() {
   const app = await renderListeningApp();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton, renderApp, runInAct} from '../../test/renderApp';
-import {renderListeningApp} from '../../test/renderListeningApp';
+import {renderListeningApp} from '../../test/openScreens';
+import {pressButton, relaunchApp, runInAct} from '../../test/renderApp';
 
 /** Saves one incident, and closes the app 70 s after Start. */
 async function forceCloseAndReopen() {
@@ -9,12 +9,8 @@ async function forceCloseAndReopen() {
   await runInAct(() => app.emitQuiet(57_000));
   const incidents = app.listIncidents();
 
-  app.device.kill();
-  screen.unmount();
-  const device = app.device.relaunch();
-  device.clock.skip(3_600_000);
-  const {services} = await renderApp({device});
-  return {device, services, incidents};
+  const nextApp = await relaunchApp(app.device, {delayMs: 3_600_000});
+  return {...nextApp, incidents};
 }
 
 test('the session shows as stopped at its last sample', async () => {
@@ -31,11 +27,9 @@ test('Monitor says when listening ended', async () => {
 });
 
 test('the earlier incident is unchanged', async () => {
-  const {services, incidents} = await forceCloseAndReopen();
+  const {incidentRepository, incidents} = await forceCloseAndReopen();
 
-  expect(services.incidentRepository.getIncident(incidents[0].id)).toEqual(
-    incidents[0],
-  );
+  expect(incidentRepository.getIncident(incidents[0].id)).toEqual(incidents[0]);
 });
 
 test('the earlier incident’s clip still plays', async () => {

@@ -14,7 +14,7 @@ const CLIP_PATH = 'clips/001_2026-03-10_02-00-00.m4a';
 
 async function launchWithClip() {
   const app = await launchServices();
-  const incident = await addIncidentWithClip(app.device, app);
+  const incident = await addIncidentWithClip(app);
   return {app, sourcePath: app.audioFiles.getClipPath(incident.audioUri)};
 }
 
@@ -74,10 +74,10 @@ test('lists the SHA-256 of every other file in the format of sha256sum', async (
 test('names clips in order of start time within a repeated hour', async () => {
   setTimeZone('Europe/Berlin');
   const app = await launchServices();
-  await addIncidentWithClip(app.device, app, {
+  await addIncidentWithClip(app, {
     startedAt: '2026-10-25T00:50:00Z',
   });
-  await addIncidentWithClip(app.device, app, {
+  await addIncidentWithClip(app, {
     startedAt: '2026-10-25T01:10:00Z',
   });
 

@@ -2,6 +2,7 @@ import {MEGABYTE} from '@modules/clips/helpers/storageLimits';
 import {createArchiveFile} from '@modules/export/services/createArchiveFile';
 import {createWorkbookFile} from '@modules/export/services/createWorkbookFile';
 import {shareExportFile} from '@modules/export/services/shareExportFile';
+import {flushPromises} from '../../../dev/fakes/flushPromises';
 import {addIncidentWithClip} from '../../../test/addIncidentWithClip';
 import {
   createExportRequest,
@@ -38,7 +39,7 @@ function listCachePaths(app) {
 
 /** Adds a clip of about 1 MB, and returns its size. */
 async function addLongClip(app) {
-  const {audioUri} = await addIncidentWithClip(app.device, app, {
+  const {audioUri} = await addIncidentWithClip(app, {
     durationMs: 120_000,
   });
   return app.device.fileSystem.getFileSizeBytes(
@@ -114,6 +115,30 @@ test.each(['reading', 'copyingClips', 'writingDocuments', 'compressing'])(
     expect(await cancelArchiveAt(app, stage)).toEqual({outcome: 'cancelled'});
   },
 );
+
+describe('an export that finishes in the background', () => {
+  async function exportInBackground() {
+    const app = await launchWithIncidents([{}]);
+    app.device.appLifecycle.setForeground(false);
+    const pendingResult = shareWorkbook(app);
+    await flushPromises();
+    return {device: app.device, pendingResult};
+  }
+
+  test('does not open the share sheet', async () => {
+    const {device} = await exportInBackground();
+
+    expect(device.shareSheet.shares).toHaveLength(0);
+  });
+
+  test('is shared when the app returns to the foreground', async () => {
+    const {device, pendingResult} = await exportInBackground();
+
+    device.appLifecycle.setForeground(true);
+
+    expect(await pendingResult).toEqual({outcome: 'shared'});
+  });
+});
 
 describe('free space', () => {
   test('must hold both the staged clips and the ZIP', async () => {

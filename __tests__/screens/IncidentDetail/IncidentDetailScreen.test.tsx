@@ -1,21 +1,17 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {failOperations} from '../../../test/failOperations';
+import {LOUD_DB, QUIET_DB, SETTLE_MS} from '../../../test/launchServices';
 import {
-  ALL_DATES,
-  LOUD_DB,
-  QUIET_DB,
-  SETTLE_MS,
-} from '../../../test/launchServices';
-import {
-  getTagCheckbox,
   openIncidentDetail,
   openTimeline,
-  pressTag,
   ROW_NAME,
-} from '../../../test/openReview';
-import {pressButton, runInAct} from '../../../test/renderApp';
-
-jest.useFakeTimers();
+} from '../../../test/openScreens';
+import {
+  pressButton,
+  pressControl,
+  runInAct,
+  typeText,
+} from '../../../test/renderApp';
 
 test('shows the six figures', async () => {
   await openIncidentDetail({peakDb: 74.2, leqDb: 63.8, durationMs: 42_000});
@@ -33,9 +29,9 @@ test('shows the six figures', async () => {
 });
 
 test('says that the incident no longer exists', async () => {
-  const {services, incident} = await openIncidentDetail();
+  const {incidentRepository, incident} = await openIncidentDetail();
 
-  await runInAct(() => services.incidentRepository.removeRecord(incident.id));
+  await runInAct(() => incidentRepository.removeRecord(incident.id));
 
   expect(screen.getByText('This incident is no longer here')).toBeVisible();
 });
@@ -91,7 +87,7 @@ describe('tags', () => {
       tagIds: ['footsteps'],
     });
 
-    await pressTag('Footsteps');
+    await pressControl('checkbox', 'Footsteps');
 
     expect(getStoredIncident().tagIds).toEqual([]);
   });
@@ -106,7 +102,7 @@ describe('tags', () => {
         'Children running',
         'Furniture dragging',
       ]) {
-        fireEvent.press(getTagCheckbox(name));
+        fireEvent.press(screen.getByRole('checkbox', {name}));
       }
     });
 
@@ -120,25 +116,23 @@ describe('tags', () => {
     await openIncidentDetail();
 
     await pressButton('New tag');
-    await runInAct(() =>
-      fireEvent.changeText(screen.getByLabelText('Tag name'), 'Piano'),
-    );
+    await typeText('Tag name', 'Piano');
     await pressButton('Add tag');
 
-    expect(getTagCheckbox('Piano')).toBeChecked();
+    expect(screen.getByRole('checkbox', {name: 'Piano'})).toBeChecked();
   });
 
   test('report a failed save', async () => {
     const {device} = await openIncidentDetail();
     failOperations(device, ({isWrite}) => isWrite);
 
-    await pressTag('Footsteps');
+    await pressControl('checkbox', 'Footsteps');
 
     expect(screen.getByText(/The tag couldn’t be saved/)).toBeOnTheScreen();
   });
 
   test('survive the extraction of a clip that was pending when they were set', async () => {
-    const {device, services, emitLevel} = await openTimeline({
+    const {device, emitLevel, listIncidents} = await openTimeline({
       arrange: ({monitoringController}) => monitoringController.start(),
     });
     const {moveFile} = device.fileSystem;
@@ -156,13 +150,11 @@ describe('tags', () => {
     await emitLevel({levelDb: QUIET_DB, durationMs: SETTLE_MS});
     await pressButton(/clip still being saved/);
 
-    await pressTag('Footsteps');
+    await pressControl('checkbox', 'Footsteps');
     await runInAct(finishExtraction);
 
     expect(await screen.findByRole('button', {name: /^Play/})).toBeVisible();
-    expect(services.incidentRepository.listIncidents(ALL_DATES)).toMatchObject([
-      {tagIds: ['footsteps']},
-    ]);
+    expect(listIncidents()).toMatchObject([{tagIds: ['footsteps']}]);
   });
 });
 
@@ -195,6 +187,16 @@ describe('sharing', () => {
     expect(device.fileSystem.listPaths('/cache')).toEqual([
       '/cache/shared-clip/noise-clip_2026-03-10_03-00-00.m4a',
     ]);
+  });
+
+  test('leaves no copy in the cache once the incident is deleted', async () => {
+    const {device} = await openIncidentDetail();
+    await pressButton('Share clip');
+
+    await pressButton('Delete incident');
+    await pressButton('Delete');
+
+    expect(device.fileSystem.listPaths('/cache')).toEqual([]);
   });
 
   test('reports a failure', async () => {

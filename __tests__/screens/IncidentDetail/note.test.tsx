@@ -1,23 +1,15 @@
 import {screen} from '@testing-library/react-native';
 import {failOperations} from '../../../test/failOperations';
-import {
-  getNoteInput,
-  openIncidentDetail,
-  pressTag,
-  ROW_NAME,
-  typeNote,
-} from '../../../test/openReview';
-import {pressButton} from '../../../test/renderApp';
-
-jest.useFakeTimers();
+import {openIncidentDetail, ROW_NAME} from '../../../test/openScreens';
+import {pressButton, pressControl, typeText} from '../../../test/renderApp';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
 test('saves 1 s after the last edit', async () => {
   const {advanceClock, getStoredIncident} = await openIncidentDetail();
-  await typeNote('Bed');
+  await typeText('Note', 'Bed');
   await advanceClock(900);
-  await typeNote('Bedroom');
+  await typeText('Note', 'Bedroom');
 
   await advanceClock(999);
   expect(getStoredIncident().note).toBe('');
@@ -29,7 +21,7 @@ test('saves 1 s after the last edit', async () => {
 test('shows "Saving" until the note is saved', async () => {
   const {advanceClock} = await openIncidentDetail();
 
-  await typeNote('Bedroom');
+  await typeText('Note', 'Bedroom');
   expect(screen.getByText('Saving')).toBeVisible();
   await advanceClock(1000);
 
@@ -38,7 +30,7 @@ test('shows "Saving" until the note is saved', async () => {
 
 test('saves when the screen is left 200 ms after typing', async () => {
   const {advanceClock, getStoredIncident} = await openIncidentDetail();
-  await typeNote('Bedroom');
+  await typeText('Note', 'Bedroom');
   await advanceClock(200);
 
   await pressButton('Back');
@@ -49,7 +41,7 @@ test('saves when the screen is left 200 ms after typing', async () => {
 test('saves when the app is left 200 ms after typing', async () => {
   const {advanceClock, getStoredIncident, setForeground} =
     await openIncidentDetail();
-  await typeNote('Bedroom');
+  await typeText('Note', 'Bedroom');
   await advanceClock(200);
 
   await setForeground(false);
@@ -61,25 +53,25 @@ test('saves at once an edit that arrives in the background', async () => {
   const {getStoredIncident, setForeground} = await openIncidentDetail();
   await setForeground(false);
 
-  await typeNote('안방');
+  await typeText('Note', '안방');
 
   expect(getStoredIncident().note).toBe('안방');
 });
 
 test('keeps unsaved text when the incident is refetched', async () => {
   await openIncidentDetail({note: 'Old'});
-  await typeNote('New');
+  await typeText('Note', 'New');
 
-  await pressTag('Footsteps');
+  await pressControl('checkbox', 'Footsteps');
 
-  expect(getNoteInput()).toHaveDisplayValue('New');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('New');
 });
 
 test('stores an emoji whole as the last character of a full note', async () => {
   const note = 'a'.repeat(1999);
   const {advanceClock, getStoredIncident} = await openIncidentDetail({note});
 
-  await typeNote(note + FAMILY_EMOJI + FAMILY_EMOJI);
+  await typeText('Note', note + FAMILY_EMOJI + FAMILY_EMOJI);
   await advanceClock(1000);
 
   expect(getStoredIncident().note).toBe(note + FAMILY_EMOJI);
@@ -93,7 +85,7 @@ test('says when the note is full', async () => {
 
 test('does not recreate an incident that is deleted right after typing', async () => {
   const {advanceClock, getStoredIncident} = await openIncidentDetail();
-  await typeNote('Bedroom');
+  await typeText('Note', 'Bedroom');
 
   await pressButton('Delete incident');
   await pressButton('Delete');
@@ -109,7 +101,7 @@ describe('when the store rejects writes', () => {
       app.device,
       ({isWrite}) => isWrite,
     );
-    await typeNote('Bedroom');
+    await typeText('Note', 'Bedroom');
     return {...app, restoreOperations};
   }
 
@@ -148,6 +140,6 @@ describe('when the store rejects writes', () => {
     await pressButton('Back');
     await pressButton(ROW_NAME);
 
-    expect(getNoteInput()).toHaveDisplayValue('Bedroom');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Bedroom');
   });
 });

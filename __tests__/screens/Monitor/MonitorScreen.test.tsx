@@ -1,13 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
-import {launchServices, startMonitoring} from '../../../test/launchServices';
+import {renderListeningApp} from '../../../test/openScreens';
 import {pressButton, renderApp, runInAct} from '../../../test/renderApp';
-import {renderListeningApp} from '../../../test/renderListeningApp';
-
-async function renderWithThreshold(thresholdDb: number) {
-  const app = await launchServices({settings: {thresholdDb}});
-  await renderApp({device: app.device, services: app});
-}
 
 describe('phases', () => {
   test('gives advice before the first session', async () => {
@@ -88,13 +82,13 @@ describe('threshold', () => {
     ['Lower the threshold', 30],
     ['Raise the threshold', 100],
   ])('"%s" is disabled at %i dB', async (name, thresholdDb) => {
-    await renderWithThreshold(thresholdDb);
+    await renderApp({settings: {thresholdDb}});
 
     expect(screen.getByRole('button', {name})).toBeDisabled();
   });
 
   test('warns when the level cannot reach it', async () => {
-    await renderWithThreshold(90);
+    await renderApp({settings: {thresholdDb: 90}});
 
     await pressButton('Raise the threshold');
 
@@ -104,16 +98,19 @@ describe('threshold', () => {
 
 describe('last session', () => {
   /** Has one incident before midnight, and stops after midnight. */
-  async function renderAfterNight() {
-    const app = await startMonitoring({
+  function renderAfterNight() {
+    return renderApp({
       device: createFakeDevice({
         startedAtMs: Date.parse('2026-03-09T23:59:00Z'),
       }),
+      async arrange(app) {
+        await app.controller.start();
+        await app.emitQuiet(3000);
+        await app.emitIncident(3000);
+        await app.emitQuiet(60_000);
+        await app.controller.stop();
+      },
     });
-    await app.emitIncident(3000);
-    await app.emitQuiet(60_000);
-    await app.controller.stop();
-    await renderApp({device: app.device, services: app});
   }
 
   test('shows its times, stop reason and figures', async () => {

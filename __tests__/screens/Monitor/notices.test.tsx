@@ -3,8 +3,8 @@ import {MEGABYTE} from '@modules/clips/helpers/storageLimits';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
 import {failOperations} from '../../../test/failOperations';
 import {startMonitoring} from '../../../test/launchServices';
+import {renderListeningApp} from '../../../test/openScreens';
 import {pressButton, renderApp, runInAct} from '../../../test/renderApp';
-import {renderListeningApp} from '../../../test/renderListeningApp';
 
 describe('interruption', () => {
   async function renderInterruptedApp() {

@@ -1,25 +1,20 @@
 import {render, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import * as appTextModule from '@components/AppText';
-import {App} from '../../../App';
-import {flushPromises} from '../../../dev/fakes/flushPromises';
-import {startMonitoring} from '../../../test/launchServices';
+import {renderListeningApp} from '../../../test/openScreens';
 import {pressButton, runInAct} from '../../../test/renderApp';
-
-// The tab navigator renders once more from a timeout after each transition.
-jest.useFakeTimers();
 
 const renderText = jest.spyOn(appTextModule, 'AppText');
 
 async function renderProfiledApp() {
-  const app = await startMonitoring();
   const onRender = jest.fn();
-  render(
-    <Profiler id="App" onRender={onRender}>
-      <App services={app} />
-    </Profiler>,
-  );
-  await runInAct(flushPromises);
+  const app = await renderListeningApp({
+    wrapper: ({children}) => (
+      <Profiler id="App" onRender={onRender}>
+        {children}
+      </Profiler>
+    ),
+  });
   return {app, onRender};
 }
 
@@ -50,7 +45,6 @@ test('a sample renders no text but that of the readouts', async () => {
 test('nothing renders for samples or a phase change while the tab is hidden', async () => {
   const {app, onRender} = await renderProfiledApp();
   await pressButton('Settings');
-  await runInAct(jest.runOnlyPendingTimers);
   onRender.mockClear();
 
   await runInAct(() => app.emitNoise(3000));

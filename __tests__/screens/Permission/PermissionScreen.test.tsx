@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
 import {failOperations} from '../../../test/failOperations';
-import {pressButton, renderApp, runInAct} from '../../../test/renderApp';
+import {
+  pressButton,
+  relaunchApp,
+  renderApp,
+  runInAct,
+} from '../../../test/renderApp';
 
 function renderFirstLaunch(options = {}) {
   return renderApp({
@@ -15,11 +20,6 @@ function grantInSystemSettings({appLifecycle, permissions}) {
     permissions.setMicrophoneStatus('granted');
     appLifecycle.setForeground(true);
   });
-}
-
-function relaunchApp(device) {
-  screen.unmount();
-  return renderApp({device: device.relaunch()});
 }
 
 function expectMonitorScreen() {

@@ -1,19 +1,16 @@
 import Slider from '@react-native-community/slider';
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import appConfig from '../../../app.json';
+import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
 import {createIncident} from '../../../test/createIncident';
 import {failOperations} from '../../../test/failOperations';
-import {openSettings} from '../../../test/openSettings';
-import {pressButton, runInAct} from '../../../test/renderApp';
+import {openSettings} from '../../../test/openScreens';
+import {pressButton, pressControl, runInAct} from '../../../test/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
 function getSettings({settingsRepository}) {
   return settingsRepository.settings$.getValue();
-}
-
-function openWithSettings(settings) {
-  return openSettings(app => app.settingsRepository.updateSettings(settings));
 }
 
 function getSlider(name: string) {
@@ -38,10 +35,6 @@ function adjustSlider(name: string, actionName: string) {
       nativeEvent: {actionName},
     }),
   );
-}
-
-function pressControl(role: string, name: string) {
-  return runInAct(() => fireEvent.press(screen.getByRole(role, {name})));
 }
 
 describe('sliders', () => {
@@ -72,7 +65,7 @@ describe('sliders', () => {
   });
 
   test('a step button is disabled at the limit', async () => {
-    await openWithSettings({thresholdDb: 30});
+    await openSettings({settings: {thresholdDb: 30}});
 
     expect(
       screen.getByRole('button', {name: 'Decrease Threshold'}),
@@ -88,7 +81,7 @@ describe('sliders', () => {
   });
 
   test('a screen reader gesture stops at the limit', async () => {
-    await openWithSettings({thresholdDb: 30});
+    await openSettings({settings: {thresholdDb: 30}});
 
     await adjustSlider('Threshold', 'decrement');
 
@@ -124,7 +117,7 @@ describe('sliders', () => {
   });
 
   test('a positive calibration offset has a plus sign', async () => {
-    await openWithSettings({calibrationOffsetDb: 4});
+    await openSettings({settings: {calibrationOffsetDb: 4}});
 
     expect(screen.getByText('+4 dB')).toBeVisible();
   });
@@ -141,9 +134,10 @@ test('a failed save is shown', async () => {
 
 test('a change leaves past incidents unchanged', async () => {
   const incident = createIncident();
-  const app = await openSettings(({incidentRepository}) =>
-    incidentRepository.addIncident(incident, []),
-  );
+  const app = await openSettings({
+    arrange: ({incidentRepository}) =>
+      incidentRepository.addIncident(incident, []),
+  });
 
   await pressButton('Increase Threshold');
   await pressButton('Increase Calibration offset');
@@ -152,13 +146,13 @@ test('a change leaves past incidents unchanged', async () => {
 });
 
 test('a threshold at the maximum level shows no warning', async () => {
-  await openWithSettings({thresholdDb: 90});
+  await openSettings({settings: {thresholdDb: 90}});
 
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('an offset that makes the threshold unreachable shows a warning', async () => {
-  await openWithSettings({thresholdDb: 90});
+  await openSettings({settings: {thresholdDb: 90}});
 
   await pressButton('Decrease Calibration offset');
 
@@ -224,7 +218,7 @@ test.each([
 ])('with crashReportUrl "%s", Privacy says %s', async (url, expectedText) => {
   jest.replaceProperty(appConfig, 'crashReportUrl', url);
 
-  await openSettings(({device}) => device.networkStatus.setOnline(false));
+  await openSettings({device: createFakeDevice({isOnline: false})});
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });

@@ -1,20 +1,22 @@
 import {screen} from '@testing-library/react-native';
-import {addIncidentWithClipFile} from '../../../test/addIncidentWithClipFile';
+import {addIncidentWithClip} from '../../../test/addIncidentWithClip';
 import {failOperations} from '../../../test/failOperations';
-import {openSettings} from '../../../test/openSettings';
+import {openSettings} from '../../../test/openScreens';
 import {pressButton, runInAct} from '../../../test/renderApp';
 
 /** Stores clips that are 68, 31 and 30 days old. */
 async function openWithClips() {
   const clipPaths = [];
-  const app = await openSettings(async services => {
-    for (const date of ['2026-01-01', '2026-02-07', '2026-02-08']) {
-      const {clipPath} = await addIncidentWithClipFile(services, {
-        startedAt: `${date}T02:00Z`,
-        sizeBytes: 200_000,
-      });
-      clipPaths.push(clipPath);
-    }
+  const app = await openSettings({
+    async arrange(services) {
+      for (const date of ['2026-01-01', '2026-02-07', '2026-02-08']) {
+        const {audioUri} = await addIncidentWithClip(services, {
+          startedAt: `${date}T02:00Z`,
+          sizeBytes: 200_000,
+        });
+        clipPaths.push(services.audioFiles.getClipPath(audioUri));
+      }
+    },
   });
   return {...app, clipPaths};
 }
@@ -49,19 +51,21 @@ describe('usage', () => {
     await pressButton('Timeline');
     const listClips = jest.spyOn(app.audioFiles, 'listClips');
 
-    await runInAct(() => addIncidentWithClipFile(app));
+    await runInAct(() => addIncidentWithClip(app));
 
     expect(listClips).not.toHaveBeenCalled();
   });
 
   test('can be measured again after a failure', async () => {
     let endFailure;
-    await openSettings(async app => {
-      await addIncidentWithClipFile(app);
-      endFailure = failOperations(
-        app.device,
-        ({method}) => method === 'listFiles',
-      );
+    await openSettings({
+      async arrange(app) {
+        await addIncidentWithClip(app);
+        endFailure = failOperations(
+          app.device,
+          ({method}) => method === 'listFiles',
+        );
+      },
     });
     endFailure();
 
@@ -73,7 +77,7 @@ describe('usage', () => {
 
 describe('deleting old clips', () => {
   test('is disabled when no clip is old enough', async () => {
-    await openSettings(app => addIncidentWithClipFile(app));
+    await openSettings({arrange: addIncidentWithClip});
 
     await pressButton('Delete old clips');
 

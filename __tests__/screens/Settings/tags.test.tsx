@@ -1,30 +1,28 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createIncident} from '../../../test/createIncident';
 import {failOperations} from '../../../test/failOperations';
-import {openSettings} from '../../../test/openSettings';
 import {pressAndroidBack} from '../../../test/pressAndroidBack';
-import {pressButton, runInAct} from '../../../test/renderApp';
+import {openSettings} from '../../../test/openScreens';
+import {pressButton, runInAct, typeText} from '../../../test/renderApp';
 
 function getInput() {
   return screen.getByLabelText('Tag name');
 }
 
-function typeLabel(label: string) {
-  return runInAct(() => fireEvent.changeText(getInput(), label));
-}
-
 async function addTag(label: string) {
   await pressButton('New tag');
-  await typeLabel(label);
+  await typeText('Tag name', label);
   await pressButton('Add tag');
 }
 
 function openWithPianoTag(incidentCount = 0) {
-  return openSettings(({tagRepository, incidentRepository}) => {
-    const {id} = tagRepository.addTag('Piano');
-    for (let index = 0; index < incidentCount; index += 1) {
-      incidentRepository.addIncident(createIncident({tagIds: [id]}), []);
-    }
+  return openSettings({
+    arrange({tagRepository, incidentRepository}) {
+      const {id} = tagRepository.addTag('Piano');
+      for (let index = 0; index < incidentCount; index += 1) {
+        incidentRepository.addIncident(createIncident({tagIds: [id]}), []);
+      }
+    },
   });
 }
 
@@ -61,7 +59,7 @@ test('the error disappears when the label is corrected', async () => {
   await openSettings();
   await addTag('Footsteps');
 
-  await typeLabel('Footsteps upstairs');
+  await typeText('Tag name', 'Footsteps upstairs');
 
   expect(screen.queryByText(/already have a tag/)).toBeNull();
 });
@@ -80,7 +78,7 @@ test('a built-in tag can be renamed', async () => {
   await openSettings();
   await pressButton('Rename Footsteps');
 
-  await typeLabel('Stomping');
+  await typeText('Tag name', 'Stomping');
   await pressButton('Save');
 
   expect(screen.getByRole('button', {name: 'Rename Stomping'})).toBeVisible();
@@ -105,7 +103,7 @@ describe('closing the form', () => {
   test('keeps the typed label after "Keep editing"', async () => {
     await openSettings();
     await pressButton('New tag');
-    await typeLabel('Piano');
+    await typeText('Tag name', 'Piano');
     await runInAct(pressAndroidBack);
 
     await pressButton('Keep editing');
@@ -116,7 +114,7 @@ describe('closing the form', () => {
   test('clears the typed label after "Discard"', async () => {
     await openSettings();
     await pressButton('New tag');
-    await typeLabel('Piano');
+    await typeText('Tag name', 'Piano');
     await pressButton('Close');
 
     await pressButton('Discard');

@@ -3,10 +3,8 @@ import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
 import {createIncident} from '../../../test/createIncident';
 import {failOperations} from '../../../test/failOperations';
 import {LOUD_DB, QUIET_DB, SETTLE_MS} from '../../../test/launchServices';
-import {openTimeline, ROW_NAME} from '../../../test/openReview';
+import {openTimeline, ROW_NAME} from '../../../test/openScreens';
 import {pressButton, runInAct} from '../../../test/renderApp';
-
-jest.useFakeTimers();
 
 function createDeviceAt(timestamp) {
   return createFakeDevice({startedAtMs: Date.parse(timestamp)});
@@ -37,8 +35,6 @@ function addSession(startedAt, endedAt) {
       pauseIntervals: [],
     });
 }
-
-afterEach(() => setTimeZone('UTC'));
 
 describe('rows', () => {
   test('are sorted newest first', async () => {
@@ -169,12 +165,12 @@ describe('day summary', () => {
   });
 
   test('does not poll the running session behind another tab', async () => {
-    const {services, emitLevel} = await openTimeline({
+    const {sessionRepository, emitLevel} = await openTimeline({
       arrange: ({monitoringController}) => monitoringController.start(),
     });
     await pressButton('Settings');
     const listIntervals = jest.spyOn(
-      services.sessionRepository,
+      sessionRepository,
       'listMonitoredIntervals',
     );
 
@@ -350,4 +346,14 @@ describe('calendar', () => {
       expect(screen.getByRole('button', {name})).toBeDisabled();
     },
   );
+});
+
+test('reads no incident while another tab is open', async () => {
+  const {incidentRepository} = await openTimeline({incidents: [{}]});
+  await pressButton('Settings');
+  const listIncidents = jest.spyOn(incidentRepository, 'listIncidents');
+
+  await runInAct(() => incidentRepository.addIncident(createIncident(), []));
+
+  expect(listIncidents).not.toHaveBeenCalled();
 });

@@ -1,10 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import * as incidentRowModule from '@modules/incidents/components/IncidentRow';
 import {QUIET_DB} from '../../../test/launchServices';
-import {openTimeline, ROW_NAME} from '../../../test/openReview';
+import {openTimeline, ROW_NAME} from '../../../test/openScreens';
 import {pressButton} from '../../../test/renderApp';
-
-jest.useFakeTimers();
 
 const PAUSED_NOTICE = 'Listening paused for playback.';
 

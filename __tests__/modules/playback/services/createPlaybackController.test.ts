@@ -6,7 +6,7 @@ import {launchServices, startMonitoring} from '../../../../test/launchServices';
 const CLIP_DURATION_MS = 6000;
 
 async function addClip(app) {
-  const {id, audioUri} = await addIncidentWithClip(app.device, app);
+  const {id, audioUri} = await addIncidentWithClip(app);
   return {incidentId: id, audioUri, durationMs: CLIP_DURATION_MS};
 }
 

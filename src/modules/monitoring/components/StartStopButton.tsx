@@ -21,9 +21,7 @@ export function StartStopButton({onStart}: StartStopButtonProps) {
       variant="tonal"
       icon="stop"
       label={t('monitor.stop')}
-      onPress={() => {
-        stop();
-      }}
+      onPress={stop}
     />
   );
 }
