@@ -104,11 +104,27 @@ test('reports the name of an invalid stored field', () => {
 });
 
 test.each(['{"thresholdDb": 4', 'null', '[]', '{"unknownField": 1}'])(
-  'uses the defaults for the stored value %s',
+  'uses the defaults without crash reporting for the stored value %s',
   json => {
-    expect(openStoredJson(json).getSettings()).toEqual(EXPECTED_DEFAULTS);
+    expect(openStoredJson(json).getSettings()).toEqual({
+      ...EXPECTED_DEFAULTS,
+      crashReporting: false,
+    });
   },
 );
+
+test('disables crash reporting when its stored field is invalid', () => {
+  const {getSettings} = openStoredJson('{"crashReporting": "fals"}');
+
+  expect(getSettings().crashReporting).toBe(false);
+});
+
+test('disables crash reporting when the store cannot be read', () => {
+  const device = createFakeDevice();
+  failOperations(device, ({method}) => method === 'getString');
+
+  expect(openRepository(device).getSettings().crashReporting).toBe(false);
+});
 
 test('onboarding is incomplete at first launch', () => {
   expect(openRepository().repository.isOnboardingComplete()).toBe(false);

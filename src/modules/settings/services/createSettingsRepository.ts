@@ -15,6 +15,12 @@ import {
 const SETTINGS_KEY = 'settings';
 const ONBOARDING_KEY = 'isOnboardingComplete';
 
+/** Damaged settings can have held an opt-out, so they never enable reporting. */
+const FALLBACK_SETTINGS: Settings = {
+  ...DEFAULT_SETTINGS,
+  crashReporting: false,
+};
+
 export interface SettingsRepository {
   readonly settings$: ValueObservable<Settings>;
   /** Throws, and changes nothing, if a value is invalid or the write fails. */
@@ -28,7 +34,7 @@ export function createSettingsRepository(
   store: KeyValueStore,
   crashSink: CrashSink,
 ): SettingsRepository {
-  const settings$ = new BehaviorSubject(DEFAULT_SETTINGS);
+  const settings$ = new BehaviorSubject(FALLBACK_SETTINGS);
   // This runs at launch, before an error boundary exists.
   runAndReport(crashSink, () => settings$.next(readSettings(store, crashSink)));
   return {
@@ -44,10 +50,13 @@ export function createSettingsRepository(
   };
 }
 
-/** An invalid field takes its default, and the valid fields keep their values. */
+/** An invalid field takes its fallback, and the valid fields keep their values. */
 function readSettings(store: KeyValueStore, crashSink: CrashSink): Settings {
+  if (store.getString(SETTINGS_KEY) === undefined) {
+    return DEFAULT_SETTINGS;
+  }
   const stored = readRecord(store, SETTINGS_KEY, z.looseObject({}), crashSink);
-  let settings = DEFAULT_SETTINGS;
+  let settings = FALLBACK_SETTINGS;
   for (const [field, value] of Object.entries(stored ?? {})) {
     const result = settingsSchema.safeParse({...settings, [field]: value});
     if (result.success) {
