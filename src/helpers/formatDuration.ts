@@ -1,11 +1,12 @@
 import type {TFunction} from 'i18next';
+import {roundDurationMs} from './roundDurationMs';
 
 const MAX_FRACTIONAL_DURATION_MS = 10_000;
 
 /** Uses at most two units: "1.5 s", "42 s", "1 min 12 s", "9 h 22 min". */
 export function formatDuration(durationMs: number, t: TFunction): string {
   if (durationMs < MAX_FRACTIONAL_DURATION_MS) {
-    const seconds = Math.round(durationMs / 100) / 10;
+    const seconds = roundDurationMs(durationMs) / 1000;
     return t('common.duration.seconds', {seconds});
   }
 

@@ -1,3 +1,5 @@
+import {roundDurationMs} from '@helpers/roundDurationMs';
+import {roundLevelDb} from '@helpers/roundLevelDb';
 import type {Incident} from '@modules/incidents/types/Incident';
 import type {Tag} from '@modules/incidents/types/Tag';
 import type {ExportRow} from '../types/ExportLog';
@@ -6,16 +8,12 @@ import type {ExportRow} from '../types/ExportLog';
 export function toExportRow(incident: Incident, tags: Tag[]): ExportRow {
   return {
     ...incident,
-    durationMs: Math.round(incident.durationMs / 100) * 100,
-    peakDb: roundLevel(incident.peakDb),
-    leqDb: roundLevel(incident.leqDb),
-    thresholdDb: roundLevel(incident.thresholdDb),
+    durationMs: roundDurationMs(incident.durationMs),
+    peakDb: roundLevelDb(incident.peakDb, 1),
+    leqDb: roundLevelDb(incident.leqDb, 1),
+    thresholdDb: roundLevelDb(incident.thresholdDb, 1),
     tagLabels: tags
       .filter(tag => incident.tagIds.includes(tag.id))
       .map(tag => tag.label),
   };
-}
-
-function roundLevel(levelDb: number): number {
-  return Math.round(levelDb * 10) / 10;
 }

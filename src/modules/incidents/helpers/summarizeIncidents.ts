@@ -1,9 +1,11 @@
+import {roundDurationMs} from '@helpers/roundDurationMs';
 import type {Incident} from '../types/Incident';
 
 export interface IncidentSummary {
   incidentCount: number;
   /** Null when there are no incidents. */
   peakDb: number | null;
+  /** The sum of the rounded durations, so Timeline and the exports agree. */
   totalDurationMs: number;
 }
 
@@ -14,7 +16,7 @@ export function summarizeIncidents(
   let totalDurationMs = 0;
   for (const incident of incidents) {
     peakDb = Math.max(peakDb ?? incident.peakDb, incident.peakDb);
-    totalDurationMs += incident.durationMs;
+    totalDurationMs += roundDurationMs(incident.durationMs);
   }
   return {incidentCount: incidents.length, peakDb, totalDurationMs};
 }
