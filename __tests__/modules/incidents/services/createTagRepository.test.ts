@@ -89,7 +89,9 @@ test('a renamed built-in tag cannot be deleted', async () => {
   const {tagRepository} = await launchServices();
   tagRepository.renameTag('footsteps', 'Stomping');
 
-  expect(() => tagRepository.deleteTag('footsteps')).toThrow('built in');
+  await expect(tagRepository.deleteTag('footsteps')).rejects.toThrow(
+    'built in',
+  );
 });
 
 test('an invalid stored tag does not hide the others', async () => {
@@ -118,7 +120,7 @@ describe('deleteTag', () => {
   test('removes the tag from the list', async () => {
     const {app, tagId} = await launchWithTaggedIncidents();
 
-    app.tagRepository.deleteTag(tagId);
+    await app.tagRepository.deleteTag(tagId);
 
     expect(listLabels(app)).toEqual(BUILT_IN_LABELS);
   });
@@ -126,12 +128,25 @@ describe('deleteTag', () => {
   test('removes only that tag from every incident', async () => {
     const {app, tagId} = await launchWithTaggedIncidents();
 
-    app.tagRepository.deleteTag(tagId);
+    await app.tagRepository.deleteTag(tagId);
 
     expect(app.listIncidents().map(incident => incident.tagIds)).toEqual([
       [],
       ['footsteps'],
     ]);
+  });
+
+  test('lets a timer run while it changes many incidents', async () => {
+    const {app, tagId} = await launchWithTaggedIncidents();
+    for (let index = 0; index < 300; index += 1) {
+      app.incidentRepository.addIncident(createIncident({tagIds: [tagId]}), []);
+    }
+    const timerCallback = jest.fn();
+    setTimeout(timerCallback, 0);
+
+    await app.tagRepository.deleteTag(tagId);
+
+    expect(timerCallback).toHaveBeenCalled();
   });
 
   test('keeps the tag if an incident cannot be written', async () => {
@@ -141,7 +156,7 @@ describe('deleteTag', () => {
       ({isWrite, target}) => isWrite && target.startsWith('incidents/'),
     );
 
-    expect(() => app.tagRepository.deleteTag(tagId)).toThrow();
+    await expect(app.tagRepository.deleteTag(tagId)).rejects.toThrow();
 
     expect(listLabels(app)).toContain('Piano');
   });

@@ -1,6 +1,7 @@
 import {deleteClips} from '@modules/incidents/services/deleteClips';
 import {listIncidentClips} from '@modules/incidents/services/listIncidentClips';
-import {addIncidentWithClipFile} from '../../../../test/addIncidentWithClipFile';
+import {shareClip} from '@modules/incidents/services/shareClip';
+import {addIncidentWithClip} from '../../../../test/addIncidentWithClip';
 import {failOperations} from '../../../../test/failOperations';
 import {launchServices} from '../../../../test/launchServices';
 
@@ -8,7 +9,9 @@ async function launchWithClips(clipCount: number) {
   const app = await launchServices();
   const added = [];
   for (let index = 0; index < clipCount; index += 1) {
-    added.push(await addIncidentWithClipFile(app, {note: 'Bedroom'}));
+    added.push(
+      await addIncidentWithClip(app, {note: 'Bedroom', sizeBytes: 1000}),
+    );
   }
   const clips = await listIncidentClips(app);
   return {
@@ -27,6 +30,16 @@ test('removes the files', async () => {
   expect(app.listClipFiles()).toEqual([]);
 });
 
+test('removes the copy of a shared clip', async () => {
+  const app = await launchWithClips(1);
+  const [{audioUri, startedAt}] = app.added;
+  await shareClip(app.audioFiles.getClipPath(audioUri), startedAt, app.device);
+
+  await app.deleteAllClips();
+
+  expect(app.device.fileSystem.listPaths('/cache')).toEqual([]);
+});
+
 test('changes only the audio fields of the record', async () => {
   const app = await launchWithClips(1);
 
@@ -34,7 +47,7 @@ test('changes only the audio fields of the record', async () => {
 
   expect(app.listIncidents()).toEqual([
     {
-      ...app.added[0].incident,
+      ...app.added[0],
       audioUri: null,
       audioDeleted: true,
       updatedAt: '2026-03-10T12:00:00.000Z',
@@ -65,7 +78,8 @@ test('totals the result over all batches', async () => {
 describe('when a file cannot be removed', () => {
   async function launchWithFailingFile() {
     const app = await launchWithClips(3);
-    const {incident, clipPath} = app.added[1];
+    const incident = app.added[1];
+    const clipPath = app.audioFiles.getClipPath(incident.audioUri);
     failOperations(app.device, ({target}) => target === clipPath);
     return {app, incident};
   }
@@ -104,4 +118,46 @@ test('starts no further batch after a record write fails', async () => {
   await expect(app.deleteAllClips()).rejects.toThrow();
 
   expect(app.listClipFiles()).toHaveLength(10);
+});
+
+describe('repeating an interrupted deletion', () => {
+  const CLIP_COUNT = 60;
+
+  async function launchWithDailyClips() {
+    const app = await launchServices();
+    for (let day = 1; day <= CLIP_COUNT; day += 1) {
+      await addIncidentWithClip(app, {
+        sizeBytes: 1000,
+        startedAt: new Date(Date.UTC(2026, 0, day)).toISOString(),
+      });
+    }
+    return app;
+  }
+
+  async function deleteListedClips(app) {
+    const clips = await listIncidentClips(app);
+    await deleteClips(clips, {...app, fileSystem: app.device.fileSystem});
+  }
+
+  test.each([1, 25, 51, 60])(
+    'marks every record as deleted after record write %d failed',
+    async failingWriteNumber => {
+      const app = await launchWithDailyClips();
+      let writeCount = 0;
+      failOperations(app.device, ({method, target}) => {
+        if (method !== 'set' || !target.startsWith('incidents/')) {
+          return false;
+        }
+        writeCount += 1;
+        return writeCount === failingWriteNumber;
+      });
+      await expect(deleteListedClips(app)).rejects.toThrow();
+
+      await deleteListedClips(app);
+
+      expect(app.listIncidents().map(({audioDeleted}) => audioDeleted)).toEqual(
+        Array(CLIP_COUNT).fill(true),
+      );
+    },
+  );
 });

@@ -1,8 +1,8 @@
+import {sumBy} from '@helpers/sumBy';
 import {summarizeIncidents} from '@modules/incidents/helpers/summarizeIncidents';
 import type {Incident} from '@modules/incidents/types/Incident';
 import type {ExportSummary} from '../types/ExportSummary';
 import {HOURS_OF_DAY, isNightHour} from './hours';
-import {sumBy} from './sumBy';
 
 /** `incidents` must have started on one date. */
 export function summarizeDay(incidents: readonly Incident[]): ExportSummary {

@@ -1,4 +1,4 @@
-import {format} from 'date-fns/format';
+import {formatFileTimestamp} from '@helpers/formatFileTimestamp';
 import type {LocalDateRange} from '@helpers/localDate';
 
 export const REPORT_FILE_NAME = 'report.html';
@@ -25,5 +25,5 @@ export function getClipFileName(
 ): string {
   const length = Math.max(MIN_ROW_NUMBER_LENGTH, String(rowCount).length);
   const prefix = String(rowNumber).padStart(length, '0');
-  return `${prefix}_${format(startedAt, 'yyyy-MM-dd_HH-mm-ss')}.m4a`;
+  return `${prefix}_${formatFileTimestamp(startedAt)}.m4a`;
 }

@@ -1,6 +1,6 @@
+import {sumBy} from '@helpers/sumBy';
 import {mergeSummaries, summarizeDay} from '../helpers/exportSummary';
 import {isTagged} from '../helpers/isTagged';
-import {sumBy} from '../helpers/sumBy';
 import {toExportRow} from '../helpers/toExportRow';
 import type {ExportDependencies} from '../types/ExportDependencies';
 import type {ExportLog} from '../types/ExportLog';

@@ -1,3 +1,4 @@
+import {waitForForeground} from '@helpers/waitForForeground';
 import type {SharedFile} from '@nativeModules/ShareSheet';
 import type {ExportDependencies} from '../types/ExportDependencies';
 import type {CreateExportFile, ExportRequest} from '../types/ExportRequest';
@@ -26,6 +27,8 @@ export async function shareExportFile(
     }
     throw error;
   }
+  // An app in the background cannot present the share sheet.
+  await waitForForeground(dependencies.native.appLifecycle);
   if (request.signal?.aborted) {
     return {outcome: 'cancelled'};
   }

@@ -1,5 +1,5 @@
+import {assertNotAborted} from '@helpers/assertNotAborted';
 import type {FileSystem} from '@nativeModules/FileSystem';
-import {assertNotAborted} from '../helpers/assertNotAborted';
 import {CLIP_DIRECTORY_NAME, getClipFileName} from '../helpers/fileNames';
 import type {ExportDependencies} from '../types/ExportDependencies';
 import type {ExportLog} from '../types/ExportLog';

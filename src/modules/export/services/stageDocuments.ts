@@ -1,5 +1,6 @@
+import {assertNotAborted} from '@helpers/assertNotAborted';
 import {createFormatters} from '@helpers/createFormatters';
-import {assertNotAborted} from '../helpers/assertNotAborted';
+import {createThreadYielder} from '@helpers/createThreadYielder';
 import {encodeWorkbook} from '../helpers/encodeWorkbook';
 import {
   CHECKSUM_FILE_NAME,
@@ -7,11 +8,11 @@ import {
   REPORT_FILE_NAME,
 } from '../helpers/fileNames';
 import {createDayRenderer} from '../helpers/report/createDayRenderer';
+import type {Html} from '../helpers/report/renderHtml';
 import {renderReport} from '../helpers/report/renderReport';
 import type {ExportDependencies} from '../types/ExportDependencies';
 import type {ExportLog} from '../types/ExportLog';
 import type {ReportContext} from '../types/ReportContext';
-import {mapInChunks} from './mapInChunks';
 import type {StagedClip} from './stageClips';
 
 interface StageDocumentsRequest {
@@ -28,10 +29,7 @@ export async function stageDocuments(
 ): Promise<void> {
   const {fileSystem} = dependencies.native;
   const context = createReportContext(log, clips, dependencies);
-  const daySections = await mapInChunks(log.days, createDayRenderer(context), {
-    countRecords: day => day.rows.length,
-    signal,
-  });
+  const daySections = await renderDaySections(context, signal);
   await fileSystem.writeText(
     `${directory}/${REPORT_FILE_NAME}`,
     renderReport(context, daySections),
@@ -57,6 +55,20 @@ export async function stageDocuments(
       .join(''),
   );
   assertNotAborted(signal);
+}
+
+async function renderDaySections(
+  context: ReportContext,
+  signal: AbortSignal,
+): Promise<Html[]> {
+  const renderDay = createDayRenderer(context);
+  const yieldThread = createThreadYielder(signal);
+  const sections: Html[] = [];
+  for (const day of context.log.days) {
+    sections.push(renderDay(day));
+    await yieldThread(day.rows.length);
+  }
+  return sections;
 }
 
 function createReportContext(

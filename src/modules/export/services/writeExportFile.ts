@@ -1,10 +1,10 @@
+import {assertNotAborted} from '@helpers/assertNotAborted';
 import {generateId} from '@helpers/generateId';
+import {sumBy} from '@helpers/sumBy';
 import {
   FULL_STORAGE_BYTES,
   MEGABYTE,
 } from '@modules/clips/helpers/storageLimits';
-import {assertNotAborted} from '../helpers/assertNotAborted';
-import {sumBy} from '../helpers/sumBy';
 import type {ExportDependencies} from '../types/ExportDependencies';
 import {InsufficientSpaceError} from '../types/InsufficientSpaceError';
 

@@ -1,9 +1,8 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmationDialog} from '@components/ConfirmationDialog';
 import {showToast} from '@components/showToast';
 import {useDeleteTagMutation} from '../hooks/useDeleteTagMutation';
-import {useIncidentRepository} from '../hooks/useIncidentRepository';
+import {useGetTaggedIncidentCountQuery} from '../hooks/useGetTaggedIncidentCountQuery';
 import type {Tag} from '../types/Tag';
 
 interface DeleteTagDialogProps {
@@ -14,23 +13,24 @@ interface DeleteTagDialogProps {
 /** Visible while it is mounted. */
 export function DeleteTagDialog({tag, onClose}: DeleteTagDialogProps) {
   const {t} = useTranslation();
-  const incidentRepository = useIncidentRepository();
   const deleteTag = useDeleteTagMutation();
-  // Counted once: a query would scan every record again during the deletion.
-  const [incidentCount] = useState(
-    () => incidentRepository.listIncidentsWithTag(tag.id).length,
-  );
+  const {data: incidentCount} = useGetTaggedIncidentCountQuery(tag.id);
+
+  function getMessage() {
+    if (incidentCount === undefined) {
+      return t('tags.deletion.uncounted');
+    }
+    return incidentCount === 0
+      ? t('tags.deletion.unused')
+      : t('tags.deletion.used', {count: incidentCount});
+  }
 
   return (
     <ConfirmationDialog
       isVisible
       title={t('tags.deletion.title', {label: tag.label})}
-      message={
-        incidentCount === 0
-          ? t('tags.deletion.unused')
-          : t('tags.deletion.used', {count: incidentCount})
-      }
-      confirmLabel={t('tags.deletion.confirm')}
+      message={getMessage()}
+      confirmLabel={t('common.actions.delete')}
       isPending={deleteTag.isPending}
       onConfirm={() =>
         deleteTag.mutate(tag.id, {

@@ -1,5 +1,6 @@
+import {sumBy} from '@helpers/sumBy';
 import type {StoredClip} from '@modules/clips/services/createAudioFiles';
 
 export function sumClipBytes(clips: readonly StoredClip[]): number {
-  return clips.reduce((totalBytes, clip) => totalBytes + clip.sizeBytes, 0);
+  return sumBy(clips, clip => clip.sizeBytes);
 }

@@ -4,6 +4,6 @@ import {useTagRepository} from './useTagRepository';
 export function useDeleteTagMutation() {
   const tagRepository = useTagRepository();
   return useMutation({
-    mutationFn: async (tagId: string) => tagRepository.deleteTag(tagId),
+    mutationFn: (tagId: string) => tagRepository.deleteTag(tagId),
   });
 }

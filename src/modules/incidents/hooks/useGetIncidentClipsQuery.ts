@@ -9,7 +9,8 @@ export function useGetIncidentClipsQuery() {
   const incidentRepository = useIncidentRepository();
   return useQuery({
     queryKey: [INCIDENTS_QUERY_KEY, 'clips'],
-    queryFn: () => listIncidentClips({audioFiles, incidentRepository}),
+    queryFn: ({signal}) =>
+      listIncidentClips({audioFiles, incidentRepository}, signal),
     // A cached list would offer clips that have been deleted since.
     gcTime: 0,
     structuralSharing: false,

@@ -1,9 +1,11 @@
 import {Subject, type Observable} from 'rxjs';
+import {createThreadYielder} from '@helpers/createThreadYielder';
 import {
   toLocalDate,
   type LocalDate,
   type LocalDateRange,
 } from '@helpers/localDate';
+import {splitIntoBatches} from '@helpers/splitIntoBatches';
 import {createDayIndex} from '@helpers/storage/createDayIndex';
 import {readRecord} from '@helpers/storage/readRecord';
 import {writeRecord} from '@helpers/storage/writeRecord';
@@ -18,6 +20,9 @@ import {
   type IncidentChanges,
 } from '../types/Incident';
 
+/** More than RECORDS_PER_TASK, because a scan parses only the matching records. */
+const SCAN_BATCH_SIZE = 1000;
+
 /** Reads skip invalid records. Writes throw if the store does. */
 export interface IncidentRepository {
   readonly changes$: Observable<void>;
@@ -27,8 +32,8 @@ export interface IncidentRepository {
   getLevelSamples(id: string): number[];
   /** Returns the incidents that started within `range`, oldest first. */
   listIncidents(range: LocalDateRange): Incident[];
-  /** Scans every record. */
-  listIncidentsWithTag(tagId: string): Incident[];
+  /** Scans every record, and yields the JS thread meanwhile. */
+  listIdsWithTag(tagId: string): Promise<string[]>;
   /** Reads only the day index. */
   listIncidentDates(range: LocalDateRange): LocalDate[];
   /** Returns the dates of the first and the last incident. */
@@ -77,10 +82,18 @@ export function createIncidentRepository({
     return ids.flatMap(id => getIncident(id) ?? []);
   }
 
-  const updateIncidents: IncidentRepository['updateIncidents'] = (
-    ids,
-    getChanges,
-  ) => {
+  function hasTag(id: string, tagId: string): boolean {
+    // The substring test avoids parsing the records without the tag.
+    if (!stores.incidents.getString(id)?.includes(tagId)) {
+      return false;
+    }
+    return getIncident(id)?.tagIds.includes(tagId) ?? false;
+  }
+
+  function updateIncidents(
+    ids: string[],
+    getChanges: (incident: Incident) => IncidentChanges,
+  ) {
     const updatedAt = toIsoTimestamp(clock.getNowMs());
     try {
       for (const incident of getIncidents(ids)) {
@@ -90,7 +103,7 @@ export function createIncidentRepository({
     } finally {
       changes$.next();
     }
-  };
+  }
 
   return {
     changes$,
@@ -102,14 +115,15 @@ export function createIncidentRepository({
       getIncidents(dayIndex.listIds(range)).sort((first, second) =>
         first.startedAt < second.startedAt ? -1 : 1,
       ),
-    listIncidentsWithTag(tagId) {
-      // The substring test spares the parsing of records without the tag.
-      const candidateIds = stores.incidents
-        .getAllKeys()
-        .filter(id => stores.incidents.getString(id)?.includes(tagId));
-      return getIncidents(candidateIds).filter(incident =>
-        incident.tagIds.includes(tagId),
-      );
+    async listIdsWithTag(tagId) {
+      const allIds = stores.incidents.getAllKeys();
+      const yieldThread = createThreadYielder();
+      const taggedIds: string[] = [];
+      for (const batch of splitIntoBatches(allIds, SCAN_BATCH_SIZE)) {
+        taggedIds.push(...batch.filter(id => hasTag(id, tagId)));
+        await yieldThread(batch.length);
+      }
+      return taggedIds;
     },
     listIncidentDates: dayIndex.listDates,
     getDateRange: dayIndex.getDateRange,

@@ -1,7 +1,12 @@
 import type {i18n as I18n} from 'i18next';
 import {Subject, type Observable} from 'rxjs';
 import {z} from 'zod';
+import {
+  createThreadYielder,
+  RECORDS_PER_TASK,
+} from '@helpers/createThreadYielder';
 import {generateId} from '@helpers/generateId';
+import {splitIntoBatches} from '@helpers/splitIntoBatches';
 import {listRecords} from '@helpers/storage/listRecords';
 import {writeRecord} from '@helpers/storage/writeRecord';
 import {LANGUAGES} from '@locales/languages';
@@ -30,8 +35,8 @@ export interface TagRepository {
   /** addTag and renameTag throw if validateLabel returns an error. */
   addTag(input: string): Tag;
   renameTag(id: string, input: string): Tag;
-  /** Removes a custom tag from every incident, too. */
-  deleteTag(id: string): void;
+  /** Removes a custom tag from every incident first, so it can be repeated. */
+  deleteTag(id: string): Promise<void>;
 }
 
 interface Dependencies {
@@ -92,6 +97,17 @@ export function createTagRepository({
     return savedTag;
   }
 
+  async function removeFromIncidents(tagId: string) {
+    const incidentIds = await incidentRepository.listIdsWithTag(tagId);
+    const yieldThread = createThreadYielder();
+    for (const batch of splitIntoBatches(incidentIds, RECORDS_PER_TASK)) {
+      incidentRepository.updateIncidents(batch, ({tagIds}) => ({
+        tagIds: tagIds.filter(id => id !== tagId),
+      }));
+      await yieldThread(batch.length);
+    }
+  }
+
   return {
     changes$,
     listTags: () => listTags(),
@@ -105,16 +121,11 @@ export function createTagRepository({
       // Saving an unchanged built-in label would stop its translation.
       return normalizeTagLabel(input) === tag.label ? tag : saveTag(tag, input);
     },
-    deleteTag(id) {
+    async deleteTag(id) {
       if (getTag(id).builtIn) {
         throw new RangeError(`Tag ${id} is built in and cannot be deleted`);
       }
-      incidentRepository.updateIncidents(
-        incidentRepository
-          .listIncidentsWithTag(id)
-          .map(incident => incident.id),
-        ({tagIds}) => ({tagIds: tagIds.filter(tagId => tagId !== id)}),
-      );
+      await removeFromIncidents(id);
       store.remove(KEY_PREFIX + id);
       changes$.next();
     },

@@ -1,9 +1,11 @@
+import {splitIntoBatches} from '@helpers/splitIntoBatches';
 import type {AudioFiles} from '@modules/clips/services/createAudioFiles';
 import type {CrashSink} from '@nativeModules/CrashSink';
 import type {FileSystem} from '@nativeModules/FileSystem';
 import {sumClipBytes} from '../helpers/sumClipBytes';
 import type {IncidentClip} from '../types/IncidentClip';
 import type {IncidentRepository} from './createIncidentRepository';
+import {removeSharedClipCopy} from './shareClip';
 
 const BATCH_SIZE = 50;
 
@@ -21,8 +23,9 @@ interface Dependencies {
 }
 
 /**
- * Deletes the files and keeps the records. A record changes only after its file
- * is removed. Rejects, and starts no further batch, if a record write fails.
+ * Deletes the files in the order of `clips` and keeps the records. A record
+ * changes only after its file is removed, because a full disk fails the write.
+ * Rejects, and starts no further batch, if a record write fails.
  */
 export async function deleteClips(
   clips: readonly IncidentClip[],
@@ -31,9 +34,10 @@ export async function deleteClips(
   let deletedCount = 0;
   let freedBytes = 0;
 
-  for (let index = 0; index < clips.length; index += BATCH_SIZE) {
+  await removeSharedClipCopy(fileSystem);
+  for (const batch of splitIntoBatches(clips, BATCH_SIZE)) {
     const deletedClips: IncidentClip[] = [];
-    for (const clip of clips.slice(index, index + BATCH_SIZE)) {
+    for (const clip of batch) {
       try {
         await fileSystem.remove(audioFiles.getClipPath(clip.audioUri));
         deletedClips.push(clip);

@@ -1,6 +1,7 @@
 import type {AudioFiles} from '@modules/clips/services/createAudioFiles';
 import type {FileSystem} from '@nativeModules/FileSystem';
 import type {IncidentRepository} from './createIncidentRepository';
+import {removeSharedClipCopy} from './shareClip';
 
 interface Dependencies {
   audioFiles: AudioFiles;
@@ -13,6 +14,7 @@ export async function deleteIncident(
   incidentId: string,
   {audioFiles, fileSystem, incidentRepository}: Dependencies,
 ): Promise<void> {
+  await removeSharedClipCopy(fileSystem);
   const clipPath = audioFiles.getClipPath(audioFiles.getAudioUri(incidentId));
   const wasPending =
     incidentRepository.getIncident(incidentId)?.audioUnavailableReason ===

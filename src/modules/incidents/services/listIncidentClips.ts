@@ -1,45 +1,47 @@
+import {createThreadYielder} from '@helpers/createThreadYielder';
 import type {AudioFiles} from '@modules/clips/services/createAudioFiles';
 import type {IncidentClip} from '../types/IncidentClip';
 import type {IncidentRepository} from './createIncidentRepository';
-
-const RECORDS_PER_TASK = 200;
 
 interface Dependencies {
   audioFiles: AudioFiles;
   incidentRepository: IncidentRepository;
 }
 
-/** Omits a file whose record is invalid or still pending. */
-export async function listIncidentClips({
-  audioFiles,
-  incidentRepository,
-}: Dependencies): Promise<IncidentClip[]> {
+/**
+ * Returns the clips that valid records point at, oldest first. A missing file
+ * has a size of 0, so that repeating an interrupted deletion updates its record.
+ */
+export async function listIncidentClips(
+  {audioFiles, incidentRepository}: Dependencies,
+  signal?: AbortSignal,
+): Promise<IncidentClip[]> {
   const files = await audioFiles.listClips();
-  const filesByUri = new Map(files.map(file => [file.audioUri, file]));
+  const unmatchedSizesByUri = new Map(
+    files.map(file => [file.audioUri, file.sizeBytes]),
+  );
   const dateRange = incidentRepository.getDateRange();
   const dates = dateRange
     ? incidentRepository.listIncidentDates(dateRange)
     : [];
+  const yieldThread = createThreadYielder(signal);
   const clips: IncidentClip[] = [];
-  let readCount = 0;
 
-  // Newest first, so that the days of earlier deletions are never read.
   for (const date of dates.reverse()) {
-    if (clips.length === files.length) {
-      break;
-    }
     const incidents = incidentRepository.listIncidents({from: date, to: date});
-    for (const {id, audioUri} of incidents) {
-      const file = audioUri === null ? undefined : filesByUri.get(audioUri);
-      if (file) {
-        clips.push({...file, incidentId: id, date});
+    for (const {id, audioUri} of incidents.reverse()) {
+      if (audioUri !== null) {
+        const sizeBytes = unmatchedSizesByUri.get(audioUri) ?? 0;
+        unmatchedSizesByUri.delete(audioUri);
+        clips.push({incidentId: id, audioUri, sizeBytes, date});
       }
     }
-    readCount += incidents.length;
-    if (readCount >= RECORDS_PER_TASK) {
-      readCount = 0;
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+    // Deletion runs oldest first, so the earlier days have no clip left.
+    const hasDeletedAudio = incidents.some(incident => incident.audioDeleted);
+    if (hasDeletedAudio && unmatchedSizesByUri.size === 0) {
+      break;
     }
+    await yieldThread(incidents.length);
   }
-  return clips;
+  return clips.reverse();
 }

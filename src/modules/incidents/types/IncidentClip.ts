@@ -1,7 +1,7 @@
 import type {LocalDate} from '@helpers/localDate';
 import type {StoredClip} from '@modules/clips/services/createAudioFiles';
 
-/** A clip file that a valid record points at. */
+/** A clip that a valid record points at. */
 export interface IncidentClip extends StoredClip {
   incidentId: string;
   /** The date on which the incident started. */

@@ -2,7 +2,6 @@ import type {Clock} from '@nativeModules/Clock';
 import type {Unsubscribe} from '@nativeModules/Unsubscribe';
 
 const TICK_INTERVAL_MS = 1000;
-// iOS reports no progress during a scroll gesture, so the timeout outlasts one.
 const TIMEOUT_TICK_COUNT = 6;
 
 export interface StallWatchdog {

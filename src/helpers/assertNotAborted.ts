@@ -1,6 +1,6 @@
 /** React Native's AbortSignal has no throwIfAborted(). */
 export function assertNotAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) {
-    throw new Error('The export signal was aborted');
+    throw new Error('The signal was aborted');
   }
 }
