@@ -12,8 +12,8 @@ test('150 s of music with a 1 min maximum gives three consecutive incidents', as
     .getAllByRole('button', {name: /, peak /})
     .map(row => row.props.accessibilityLabel.split(', peak')[0]);
   expect(rowLabels).toEqual([
-    '12:02:03, 30 s',
-    '12:01:03, 1 min',
-    '12:00:03, 1 min',
+    '12:02:03, 30\u00a0s',
+    '12:01:03, 1\u00a0min',
+    '12:00:03, 1\u00a0min',
   ]);
 });

@@ -42,15 +42,15 @@ test('formats a time in the zone of the device', () => {
 });
 
 test.each([
-  [0, '0 s', '0초'],
-  [1500, '1.5 s', '1.5초'],
-  [9960, '10 s', '10초'],
-  [42_300, '42 s', '42초'],
-  [59_600, '1 min', '1분'],
-  [72_000, '1 min 12 s', '1분 12초'],
-  [3_599_600, '1 h', '1시간'],
-  [7_190_000, '2 h', '2시간'],
-  [33_720_000, '9 h 22 min', '9시간 22분'],
+  [0, '0\u00a0s', '0초'],
+  [1500, '1.5\u00a0s', '1.5초'],
+  [9960, '10\u00a0s', '10초'],
+  [42_300, '42\u00a0s', '42초'],
+  [59_600, '1\u00a0min', '1분'],
+  [72_000, '1\u00a0min 12\u00a0s', '1분 12초'],
+  [3_599_600, '1\u00a0h', '1시간'],
+  [7_190_000, '2\u00a0h', '2시간'],
+  [33_720_000, '9\u00a0h 22\u00a0min', '9시간 22분'],
 ])(
   'formats a duration of %d ms',
   (durationMs, expectedEnglish, expectedKorean) => {
@@ -69,11 +69,11 @@ test.each([
 });
 
 test.each([
-  [67.6, 0, '68 dB'],
-  [81, 1, '81.0 dB'],
-  [74.55, 1, '74.6 dB'],
-  [-3, 0, '−3 dB'],
-  [-0.2, 0, '0 dB'],
+  [67.6, 0, '68\u00a0dB'],
+  [81, 1, '81.0\u00a0dB'],
+  [74.55, 1, '74.6\u00a0dB'],
+  [-3, 0, '−3\u00a0dB'],
+  [-0.2, 0, '0\u00a0dB'],
 ] as const)(
   'formats %d dB with %d decimals as %s',
   (levelDb, decimalCount, expected) => {
@@ -86,12 +86,12 @@ test('groups the digits of a count', () => {
 });
 
 test.each([
-  [0, '0 kB'],
-  [48_200, '48 kB'],
-  [999_600, '1 MB'],
-  [2_440_000, '2.4 MB'],
-  [31_000_000, '31 MB'],
-  [1_250_000_000, '1.3 GB'],
+  [0, '0\u00a0kB'],
+  [48_200, '48\u00a0kB'],
+  [999_600, '1\u00a0MB'],
+  [2_440_000, '2.4\u00a0MB'],
+  [31_000_000, '31\u00a0MB'],
+  [1_250_000_000, '1.3\u00a0GB'],
 ])('formats %d bytes as %s', (sizeBytes, expected) => {
   expect(english.formatByteSize(sizeBytes)).toBe(expected);
 });

@@ -136,8 +136,8 @@ export const settingsScenarios: ScreenshotScenario[] = [
     options: WITH_RECORDS,
     async arrange(context) {
       await openClipDialog(context);
-      await context.pressButton('settings.storage.deletion.confirm');
-      await context.page.getByRole('alert').waitFor();
+      await context.pressButton('common.actions.delete');
+      await context.getButton('common.actions.dismiss').waitFor();
     },
   },
   {

@@ -23,7 +23,7 @@ export function Measurement({
       {value}
       {unit !== undefined && (
         <>
-          {' '}
+          {'\u00a0'}
           <AppText variant="unit" tone="secondary">
             {unit}
           </AppText>

@@ -35,7 +35,7 @@ test('sums noisy time from the rounded durations, as the workbook does', async (
     {durationMs: 1049},
   ]);
 
-  expect(getFigure(report, 'Noisy time')).toBe('3 s');
+  expect(getFigure(report, 'Noisy time')).toBe('3\u00a0s');
 });
 
 test('gives the highest peak of all days', async () => {
@@ -44,7 +44,7 @@ test('gives the highest peak of all days', async () => {
     {startedAt: '2026-03-10T02:00:00Z', peakDb: 70},
   ]);
 
-  expect(getFigure(report, 'Highest peak')).toBe('81.3 dB');
+  expect(getFigure(report, 'Highest peak')).toBe('81.3\u00a0dB');
 });
 
 test('counts the running session as monitored time', async () => {
@@ -55,7 +55,9 @@ test('counts the running session as monitored time', async () => {
     range: {from: '2026-03-10', to: '2026-03-10'},
   });
 
-  expect(getFigure(report, 'Hours monitored')).toMatch(/^1 min( 1 s)?$/);
+  expect(getFigure(report, 'Hours monitored')).toMatch(
+    /^1\u00a0min( 1\u00a0s)?$/,
+  );
 });
 
 test('says how many untagged incidents were left out', async () => {
@@ -82,7 +84,7 @@ test('lists each threshold and calibration offset once', async () => {
   ]);
 
   expect(report).toContain(
-    'Thresholds used: 48 dB, 55 dB. Calibration offsets used: −3 dB, 0 dB.',
+    'Thresholds used: 48\u00a0dB, 55\u00a0dB. Calibration offsets used: −3\u00a0dB, 0\u00a0dB.',
   );
 });
 

@@ -55,7 +55,7 @@ describe('rows', () => {
     });
 
     expect(listRowLabels()).toEqual([
-      '02:00:00, 3 s, peak 74 dB, Footsteps, has a note',
+      '02:00:00, 3\u00a0s, peak 74\u00a0dB, Footsteps, has a note',
     ]);
   });
 

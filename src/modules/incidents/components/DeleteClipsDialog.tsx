@@ -48,7 +48,7 @@ export function DeleteClipsDialog({
         size: formatByteSize(sumClipBytes(clips)),
         date: formatDate(cutoffDate),
       })}
-      confirmLabel={t('settings.storage.deletion.confirm')}
+      confirmLabel={t('common.actions.delete')}
       isPending={deleteClips.isPending}
       onConfirm={() =>
         deleteClips.mutate(clips, {

@@ -28,7 +28,7 @@ export function StorageUsage({isLive}: StorageUsageProps) {
 
   function renderSize(label: string, sizeBytes: number | undefined) {
     const [value = PENDING_VALUE, unit] =
-      sizeBytes === undefined ? [] : formatByteSize(sizeBytes).split(' ');
+      sizeBytes === undefined ? [] : formatByteSize(sizeBytes).split(/\s/);
     return <Figure label={label} value={value} unit={unit} />;
   }
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {ExplanationRow} from '@components/ExplanationRow';
 import {useNativeServices} from '@hooks/useNativeServices';
-import {ExplanationRow} from './ExplanationRow';
 
 const REASON_ICONS = {
   microphone: 'microphone-outline',

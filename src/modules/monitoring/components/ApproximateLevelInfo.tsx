@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/AppText';
 import {BottomSheet} from '@components/BottomSheet';
+import {ExplanationRow} from '@components/ExplanationRow';
 import {Icon} from '@components/Icon';
 import {Touchable} from '@components/Touchable';
-import {ExplanationRow} from './ExplanationRow';
 
 const TOPICS = [
   {name: 'microphone', icon: 'cellphone'},

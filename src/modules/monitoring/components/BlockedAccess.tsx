@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/Button';
+import {ExplanationRow} from '@components/ExplanationRow';
 import {useNativeServices} from '@hooks/useNativeServices';
 import {useOpenSystemSettingsMutation} from '../hooks/useOpenSystemSettingsMutation';
-import {ExplanationRow} from './ExplanationRow';
 import {PermissionLayout} from './PermissionLayout';
 
 interface BlockedAccessProps {

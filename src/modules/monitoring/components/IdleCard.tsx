@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '@components/Card';
+import {ExplanationRow} from '@components/ExplanationRow';
 import type {LocalDate} from '@helpers/localDate';
 import {useGetLastSessionQuery} from '../hooks/useGetLastSessionQuery';
 import {useMonitoringStatus} from '../hooks/useMonitoringStatus';
-import {ExplanationRow} from './ExplanationRow';
 import {LastSessionCard} from './LastSessionCard';
 
 interface IdleCardProps {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/Button';
+import {ExplanationRow} from '@components/ExplanationRow';
 import type {IconName} from '@components/Icon';
 import type {StartFailure} from '../types/MonitoringStatus';
-import {ExplanationRow} from './ExplanationRow';
 import {PermissionLayout} from './PermissionLayout';
 
 const FAILURE_ICONS: Record<StartFailure, {cause: IconName; advice: IconName}> =

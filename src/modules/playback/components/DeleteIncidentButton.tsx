@@ -31,7 +31,7 @@ export function DeleteIncidentButton({
         isVisible={isConfirming || isPending}
         title={t('incident.delete.title')}
         message={t('incident.delete.message')}
-        confirmLabel={t('incident.delete.confirm')}
+        confirmLabel={t('common.actions.delete')}
         isPending={isPending}
         onConfirm={() => {
           setIsConfirming(false);

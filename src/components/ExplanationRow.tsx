@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '@components/AppText';
-import {Icon, type IconName} from '@components/Icon';
 import {useAppTheme} from '@hooks/useAppTheme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
 
 interface ExplanationRowProps {
   /** An icon, or the number of a step. */
