@@ -8,7 +8,7 @@ import {MonitoringNoticeBanner} from '@modules/monitoring/components/MonitoringN
 import {PauseBanner} from '@modules/monitoring/components/PauseBanner';
 import {StartStopButton} from '@modules/monitoring/components/StartStopButton';
 import {StatusChip} from '@modules/monitoring/components/StatusChip';
-import {StorageBanner} from '@modules/monitoring/components/StorageBanner';
+import {StorageNotice} from '@modules/monitoring/components/StorageNotice';
 import {SuggestionSheet} from '@modules/monitoring/components/SuggestionSheet';
 import {TodayCountCard} from '@modules/monitoring/components/TodayCountCard';
 import {useNotificationPrompt} from '@modules/monitoring/hooks/useNotificationPrompt';
@@ -49,7 +49,7 @@ export function MonitorScreen({navigation}: TabScreenProps<'Monitor'>) {
       <MonitoringNoticeBanner
         onRequestAccess={() => navigation.navigate('Permission')}
       />
-      <StorageBanner onManageStorage={() => navigation.navigate('Settings')} />
+      <StorageNotice />
       <UnreachableThresholdNotice />
       <LevelCard onSuggest={startSuggestion} />
       <IdleCard onOpenDate={openTimeline} />

@@ -1,12 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheet} from '@components/BottomSheet';
 import {Divider} from '@components/Divider';
 import {ListRow} from '@components/ListRow';
 import {SettingsSection} from '@modules/settings/components/SettingsSection';
-import type {ClipSelection} from '../types/IncidentClip';
-import {DeleteClipsDialog} from './DeleteClipsDialog';
-import {OldClipSelector} from './OldClipSelector';
+import {DeleteOldClipsSheet} from './DeleteOldClipsSheet';
 import {StorageUsage} from './StorageUsage';
 
 interface StorageSectionProps {
@@ -16,12 +13,11 @@ interface StorageSectionProps {
 export function StorageSection({isScreenFocused}: StorageSectionProps) {
   const {t} = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [selection, setSelection] = useState<ClipSelection | null>(null);
 
   return (
     <SettingsSection title={t('settings.storage.title')}>
       {/* Each batch of a deletion would otherwise list all the files again. */}
-      <StorageUsage isLive={isScreenFocused && selection === null} />
+      <StorageUsage isLive={isScreenFocused && !isSheetVisible} />
       <Divider />
       <ListRow
         icon="delete-clock-outline"
@@ -29,23 +25,10 @@ export function StorageSection({isScreenFocused}: StorageSectionProps) {
         description={t('settings.storage.deletion.description')}
         onPress={() => setIsSheetVisible(true)}
       />
-      <BottomSheet
+      <DeleteOldClipsSheet
         isVisible={isSheetVisible}
-        title={t('settings.storage.deletion.title')}
-        onDismiss={() => setIsSheetVisible(false)}>
-        <OldClipSelector
-          onSelect={nextSelection => {
-            setIsSheetVisible(false);
-            setSelection(nextSelection);
-          }}
-        />
-      </BottomSheet>
-      {selection && (
-        <DeleteClipsDialog
-          selection={selection}
-          onClose={() => setSelection(null)}
-        />
-      )}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </SettingsSection>
   );
 }

@@ -5,17 +5,17 @@ import {useFocusedValue} from '../hooks/useFocusedValue';
 import {useMonitoringController} from '../hooks/useMonitoringController';
 
 interface StorageBannerProps {
-  onManageStorage: () => void;
+  onDeleteClips: () => void;
 }
 
-export function StorageBanner({onManageStorage}: StorageBannerProps) {
+export function StorageBanner({onDeleteClips}: StorageBannerProps) {
   const {t} = useTranslation();
   const status = useFocusedValue(useMonitoringController().storageStatus$);
   if (status.level === 'sufficient') {
     return null;
   }
 
-  const action = {label: t('monitor.storage.action'), onPress: onManageStorage};
+  const action = {label: t('monitor.storage.action'), onPress: onDeleteClips};
   if (status.level === 'full') {
     return (
       <NoticeBanner

@@ -136,6 +136,7 @@ export function createMonitoringController(
     start: () => enqueue(commands.startSession),
     stop,
     dismissNotice: () => notice$.next(null),
+    refreshStorageStatus: storageWatcher.refresh,
     setPlaybackActive: liveSession.setPlaybackActive,
     suggestThreshold: () => enqueue(commands.startMeasurement),
     dismissSuggestion: suggester.dismiss,
