@@ -17,8 +17,10 @@ const MIN_HEIGHT_FOR_FIXED_FOOTER = 500;
 
 interface ScreenProps {
   header?: ReactNode;
-  /** The main actions, at the bottom edge. */
+  /** The main actions of a scrollable screen, at the bottom edge. */
   footer?: ReactNode;
+  /** A message that stays in view below the content, at every font scale. */
+  notice?: ReactNode;
   /** Pass false when the child is a list that scrolls and pads itself. */
   isScrollable?: boolean;
   scrollViewRef?: Ref<ScrollView>;
@@ -28,6 +30,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  notice,
   isScrollable = true,
   scrollViewRef,
   children,
@@ -38,9 +41,10 @@ export function Screen({
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
   const paddingBottom = Math.max(hasTabBar ? 0 : insets.bottom, CARD_GAP);
-  const isFooterFixed =
-    Boolean(footer) &&
-    (!isScrollable || height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER);
+  const isFooterInline = height / fontScale < MIN_HEIGHT_FOR_FIXED_FOOTER;
+  const inlineFooter = isFooterInline && footer;
+  const fixedFooter = !isFooterInline && footer;
+  const hasFixedContent = Boolean(notice || fixedFooter);
 
   return (
     // An edge-to-edge Android window does not resize for the keyboard. On iOS
@@ -66,18 +70,21 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
-            !isFooterFixed && {paddingBottom},
+            !hasFixedContent && {paddingBottom},
           ]}>
           {children}
-          {Boolean(footer) && !isFooterFixed && (
-            <View style={styles.inlineFooter}>{footer}</View>
+          {Boolean(inlineFooter) && (
+            <View style={styles.inlineFooter}>{inlineFooter}</View>
           )}
         </ScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {isFooterFixed && (
-        <View style={[styles.fixedFooter, {paddingBottom}]}>{footer}</View>
+      {hasFixedContent && (
+        <View style={[styles.fixedFooter, {paddingBottom}]}>
+          {notice}
+          {fixedFooter}
+        </View>
       )}
     </KeyboardAvoidingView>
   );

@@ -74,7 +74,7 @@ export function IncidentDetailScreen({
           }
         />
       }
-      footer={isListeningPaused && <ListeningPausedNotice />}>
+      notice={isListeningPaused && <ListeningPausedNotice />}>
       <Fragment key={timeZone}>
         <IncidentPlayerCard incident={incident} />
         <IncidentFigures incident={incident} />

@@ -55,7 +55,7 @@ export function TimelineScreen({
           }
         />
       }
-      footer={isListeningPaused && <ListeningPausedNotice />}>
+      notice={isListeningPaused && <ListeningPausedNotice />}>
       <DateBar
         date={date}
         today={today}
