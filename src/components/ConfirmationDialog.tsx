@@ -42,7 +42,10 @@ export function ConfirmationDialog({
   const {t} = useTranslation();
   const {background} = useAppTheme();
   const {height} = useWindowDimensions();
-  const opacity = useTransitionProgress(isVisible, {durationMs: 150});
+  const opacity = useTransitionProgress(isVisible, {
+    durationMs: 150,
+    animatesOnMount: true,
+  });
   if (!isVisible) {
     return null;
   }

@@ -56,18 +56,17 @@ export function DateField({
           {formatDate(date)}
         </AppText>
       </Touchable>
-      {isPickerOpen && (
-        <DatePrompt
-          title={pickerTitle}
-          initialDate={date}
-          maximumDate={maximumDate}
-          onConfirm={selectedDate => {
-            setIsPickerOpen(false);
-            onChange(selectedDate);
-          }}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
-      )}
+      <DatePrompt
+        isVisible={isPickerOpen}
+        title={pickerTitle}
+        initialDate={date}
+        maximumDate={maximumDate}
+        onConfirm={selectedDate => {
+          setIsPickerOpen(false);
+          onChange(selectedDate);
+        }}
+        onDismiss={() => setIsPickerOpen(false)}
+      />
     </View>
   );
 }

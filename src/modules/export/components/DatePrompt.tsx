@@ -1,5 +1,5 @@
 import {endOfDay} from 'date-fns/endOfDay';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BottomSheet} from '@components/BottomSheet';
 import {Button} from '@components/Button';
@@ -12,6 +12,7 @@ import {useAppTheme} from '@hooks/useAppTheme';
 import {useNativeServices} from '@hooks/useNativeServices';
 
 interface DatePromptProps {
+  isVisible: boolean;
   title: string;
   initialDate: LocalDate;
   maximumDate: LocalDate;
@@ -19,8 +20,9 @@ interface DatePromptProps {
   onDismiss: () => void;
 }
 
-/** Shows the system's date picker for as long as it is mounted. */
+/** The system's date picker: a dialog on Android, and in a sheet on iOS. */
 export function DatePrompt({
+  isVisible,
   title,
   initialDate,
   maximumDate,
@@ -30,30 +32,40 @@ export function DatePrompt({
   const {t, i18n} = useTranslation();
   const {foreground} = useAppTheme();
   const {presentation, Component: Picker} = useNativeServices().datePicker;
-  const [draft, setDraft] = useState(() => getStartOfLocalDate(initialDate));
+  const [draft, setDraft] = useState<Date | null>(null);
+  const value = useMemo(
+    () => draft ?? getStartOfLocalDate(initialDate),
+    [draft, initialDate],
+  );
+
+  function confirmDate(date: Date) {
+    setDraft(null);
+    onConfirm(toLocalDate(date));
+  }
+
+  function dismissPicker() {
+    setDraft(null);
+    onDismiss();
+  }
+
   const pickerProps = {
-    value: draft,
+    value,
     maximumDate: endOfDay(getStartOfLocalDate(maximumDate)),
     languageTag: i18n.language,
     accentColor: foreground.brand,
-    onDismiss,
+    onDismiss: dismissPicker,
   };
 
   if (presentation === 'dialog') {
-    return (
-      <Picker
-        {...pickerProps}
-        onSelect={date => onConfirm(toLocalDate(date))}
-      />
-    );
+    return isVisible && <Picker {...pickerProps} onSelect={confirmDate} />;
   }
   // The inline picker also selects from its month wheel, so a button confirms.
   return (
-    <BottomSheet isVisible title={title} onDismiss={onDismiss}>
+    <BottomSheet isVisible={isVisible} title={title} onDismiss={dismissPicker}>
       <Picker {...pickerProps} onSelect={setDraft} />
       <Button
         label={t('export.range.confirmDate')}
-        onPress={() => onConfirm(toLocalDate(draft))}
+        onPress={() => confirmDate(value)}
       />
     </BottomSheet>
   );
