@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from './AppText';
 import {ConcentricIcon} from './ConcentricIcon';
 import type {IconName} from './Icon';
+import {IllustratedMessage} from './IllustratedMessage';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -22,15 +22,11 @@ export function EmptyState({
 }: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <ConcentricIcon name={icon} tone={tone} />
-      <View style={styles.text}>
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText variant="bodySmall" tone="secondary" isCentered>
-          {description}
-        </AppText>
-      </View>
+      <IllustratedMessage
+        illustration={<ConcentricIcon name={icon} tone={tone} />}
+        title={title}
+        description={description}
+      />
       {action}
     </View>
   );
@@ -41,9 +37,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 24,
-    paddingHorizontal: 16,
-    paddingVertical: 24,
+    gap: 16,
+    paddingHorizontal: 8,
+    paddingVertical: 16,
   },
-  text: {alignSelf: 'stretch', gap: 8},
 });

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/Button';
-import {SuggestionMessage} from './SuggestionMessage';
+import {IllustratedMessage} from '@components/IllustratedMessage';
 import {SuggestionRing} from './SuggestionRing';
 
 interface SuggestionCountdownProps {
@@ -18,8 +18,8 @@ export function SuggestionCountdown({
   const [totalSeconds] = useState(remainingSeconds);
   return (
     <>
-      <SuggestionMessage
-        figure={
+      <IllustratedMessage
+        illustration={
           <SuggestionRing
             progress={1 - remainingSeconds / totalSeconds}
             value={String(remainingSeconds)}

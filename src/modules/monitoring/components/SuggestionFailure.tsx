@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/Button';
 import {ConcentricIcon} from '@components/ConcentricIcon';
+import {IllustratedMessage} from '@components/IllustratedMessage';
 import {useAnnouncement} from '@hooks/useAnnouncement';
-import {SuggestionMessage} from './SuggestionMessage';
 
 interface SuggestionFailureProps {
   onRetry: () => void;
@@ -14,8 +14,8 @@ export function SuggestionFailure({onRetry}: SuggestionFailureProps) {
   useAnnouncement(title);
   return (
     <>
-      <SuggestionMessage
-        figure={<ConcentricIcon name="microphone-off" tone="error" />}
+      <IllustratedMessage
+        illustration={<ConcentricIcon name="microphone-off" tone="error" />}
         title={title}
         description={t('monitor.suggestion.failed.description')}
       />

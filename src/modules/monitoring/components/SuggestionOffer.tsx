@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/Button';
+import {IllustratedMessage} from '@components/IllustratedMessage';
 import {useAnnouncement} from '@hooks/useAnnouncement';
 import {useFormatters} from '@hooks/useFormatters';
 import {useSettings} from '@modules/settings/hooks/useSettings';
 import {useUpdateSettings} from '@modules/settings/hooks/useUpdateSettings';
-import {SuggestionMessage} from './SuggestionMessage';
 import {SuggestionRing} from './SuggestionRing';
 
 interface SuggestionOfferProps {
@@ -33,8 +33,8 @@ export function SuggestionOffer({
 
   return (
     <>
-      <SuggestionMessage
-        figure={
+      <IllustratedMessage
+        illustration={
           <SuggestionRing
             progress={1}
             value={formatLevel(thresholdDb)}

@@ -5,7 +5,7 @@ import {
 } from '@modules/incidents/components/IncidentRow';
 import {useIncidentAudio} from '../hooks/useIncidentAudio';
 import {PlayButton} from './PlayButton';
-import {ProgressRing} from './ProgressRing';
+import {PlaybackRing} from './PlaybackRing';
 
 export const PlayableIncidentRow = memo(function PlayableIncidentRowView(
   props: Pick<IncidentRowProps, 'incident' | 'tags' | 'onPress'>,
@@ -17,7 +17,7 @@ export const PlayableIncidentRow = memo(function PlayableIncidentRowView(
       noAudioReason={audio.noAudioReason}
       leading={
         <>
-          {audio.clip && <ProgressRing clip={audio.clip} />}
+          {audio.clip && <PlaybackRing clip={audio.clip} />}
           <PlayButton incident={props.incident} audio={audio} />
         </>
       }

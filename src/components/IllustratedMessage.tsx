@@ -1,22 +1,21 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '@components/AppText';
+import {AppText} from './AppText';
 
-interface SuggestionMessageProps {
-  /** The countdown, the suggested level or an icon. */
-  figure: ReactNode;
+interface IllustratedMessageProps {
+  illustration: ReactNode;
   title: string;
   description: string;
 }
 
-export function SuggestionMessage({
-  figure,
+export function IllustratedMessage({
+  illustration,
   title,
   description,
-}: SuggestionMessageProps) {
+}: IllustratedMessageProps) {
   return (
     <View style={styles.message}>
-      {figure}
+      {illustration}
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -28,6 +27,6 @@ export function SuggestionMessage({
 }
 
 const styles = StyleSheet.create({
-  message: {gap: 6, paddingHorizontal: 8, paddingVertical: 8},
+  message: {alignSelf: 'stretch', gap: 8, padding: 8},
   title: {marginTop: 10},
 });
