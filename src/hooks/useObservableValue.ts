@@ -1,7 +1,9 @@
-import {useCallback, useSyncExternalStore} from 'react';
-import {EMPTY, switchMap} from 'rxjs';
+import {useMemo} from 'react';
+import {EMPTY} from 'rxjs';
+import {observeInForeground} from '@helpers/observeInForeground';
 import type {ValueObservable} from '@helpers/ValueObservable';
 import {useNativeServices} from './useNativeServices';
+import {useSnapshot} from './useSnapshot';
 
 /**
  * Returns the current value of `source$`. A change causes a render only while
@@ -11,19 +13,10 @@ export function useObservableValue<Value>(
   source$: ValueObservable<Value>,
   isSubscribed = true,
 ): Value {
-  const {isForeground$} = useNativeServices().appLifecycle;
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const subscription = isForeground$
-        .pipe(
-          switchMap(isForeground =>
-            isForeground && isSubscribed ? source$ : EMPTY,
-          ),
-        )
-        .subscribe(onChange);
-      return () => subscription.unsubscribe();
-    },
-    [isForeground$, isSubscribed, source$],
+  const {appLifecycle} = useNativeServices();
+  const changes$ = useMemo(
+    () => (isSubscribed ? observeInForeground(appLifecycle, source$) : EMPTY),
+    [appLifecycle, isSubscribed, source$],
   );
-  return useSyncExternalStore(subscribe, () => source$.getValue());
+  return useSnapshot(changes$, () => source$.getValue());
 }

@@ -1,8 +1,9 @@
-import {useCallback, useSyncExternalStore} from 'react';
-import {EMPTY, switchMap} from 'rxjs';
+import {useMemo} from 'react';
 import {toLocalDate, type LocalDate} from '@helpers/localDate';
+import {observeInForeground} from '@helpers/observeInForeground';
 import {observeInterval} from '@helpers/observeInterval';
 import {useNativeServices} from './useNativeServices';
+import {useSnapshot} from './useSnapshot';
 
 // A timeout set for midnight would miss a change of the clock or the time zone.
 const POLL_INTERVAL_MS = 5000;
@@ -10,15 +11,13 @@ const POLL_INTERVAL_MS = 5000;
 /** Causes a render only when the date changes. Polls only in the foreground. */
 export function useToday(): LocalDate {
   const {appLifecycle, clock} = useNativeServices();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const poll$ = observeInterval(clock, POLL_INTERVAL_MS);
-      const subscription = appLifecycle.isForeground$
-        .pipe(switchMap(isForeground => (isForeground ? poll$ : EMPTY)))
-        .subscribe(onChange);
-      return () => subscription.unsubscribe();
-    },
+  const poll$ = useMemo(
+    () =>
+      observeInForeground(
+        appLifecycle,
+        observeInterval(clock, POLL_INTERVAL_MS),
+      ),
     [appLifecycle, clock],
   );
-  return useSyncExternalStore(subscribe, () => toLocalDate(clock.getNowMs()));
+  return useSnapshot(poll$, () => toLocalDate(clock.getNowMs()));
 }

@@ -1,4 +1,3 @@
-export const HOUR_MS = 3_600_000;
 export const HOURS_OF_DAY = Array.from({length: 24}, (_, hour) => hour);
 
 const NIGHT_START_HOUR = 22;

@@ -1,9 +1,10 @@
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {combineLatest, distinctUntilChanged, EMPTY, switchMap} from 'rxjs';
 import type {LocalDate} from '@helpers/localDate';
+import {observeInForeground} from '@helpers/observeInForeground';
 import {observeInterval} from '@helpers/observeInterval';
 import {useNativeServices} from '@hooks/useNativeServices';
+import {useSnapshot} from '@hooks/useSnapshot';
 import {SESSIONS_QUERY_KEY} from '../types/queryKeys';
 import {useMonitoringController} from './useMonitoringController';
 import {useSessionRepository} from './useSessionRepository';
@@ -25,22 +26,20 @@ export function useGetDayMonitoredIntervalsQuery(
   });
 
   const {refetch} = query;
+  const isPolling = useSnapshot(
+    status$,
+    () => isVisible && status$.getValue().phase !== 'idle',
+  );
   useEffect(() => {
-    if (!isVisible) {
+    if (!isPolling) {
       return undefined;
     }
     const poll$ = observeInterval(clock, REFETCH_INTERVAL_MS);
-    const subscription = combineLatest(
-      [appLifecycle.isForeground$, status$],
-      (isForeground, {phase}) => isForeground && phase !== 'idle',
-    )
-      .pipe(
-        distinctUntilChanged(),
-        switchMap(isPolling => (isPolling ? poll$ : EMPTY)),
-      )
-      .subscribe(() => refetch());
+    const subscription = observeInForeground(appLifecycle, poll$).subscribe(
+      () => refetch(),
+    );
     return () => subscription.unsubscribe();
-  }, [appLifecycle, clock, isVisible, refetch, status$]);
+  }, [appLifecycle, clock, isPolling, refetch]);
 
   return query;
 }

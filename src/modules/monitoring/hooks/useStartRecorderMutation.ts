@@ -2,7 +2,6 @@ import {useMutation} from '@tanstack/react-query';
 import type {StartResult} from '../types/MonitoringStatus';
 import {useMonitoringController} from './useMonitoringController';
 
-/** What the user wants the microphone for. */
 export type RecorderPurpose = 'session' | 'suggestion';
 
 export function useStartRecorderMutation(

@@ -1,4 +1,4 @@
-import {useCallback, useSyncExternalStore} from 'react';
+import {useSnapshot} from '@hooks/useSnapshot';
 import {getPlaybackPhase} from '../helpers/getPlaybackPhase';
 import type {PlaybackPhase} from '../types/PlaybackController';
 import {usePlaybackController} from './usePlaybackController';
@@ -6,14 +6,7 @@ import {usePlaybackController} from './usePlaybackController';
 /** Causes a render only when the phase of this incident's clip changes. */
 export function usePlaybackPhase(incidentId: string): PlaybackPhase {
   const {status$} = usePlaybackController();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const subscription = status$.subscribe(onChange);
-      return () => subscription.unsubscribe();
-    },
-    [status$],
-  );
-  return useSyncExternalStore(subscribe, () =>
+  return useSnapshot(status$, () =>
     getPlaybackPhase(status$.getValue(), incidentId),
   );
 }

@@ -1,6 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '@components/showToast';
+import {runAndReport} from '@helpers/runAndReport';
 import {useCrashSink} from '@hooks/useCrashSink';
 import type {Settings} from '../types/Settings';
 import {useSettingsRepository} from './useSettingsRepository';
@@ -13,10 +14,10 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
 
   return useCallback(
     changes => {
-      try {
-        settingsRepository.updateSettings(changes);
-      } catch (error) {
-        crashSink.report(error);
+      const isSaved = runAndReport(crashSink, () =>
+        settingsRepository.updateSettings(changes),
+      );
+      if (!isSaved) {
         showToast('error', t('settings.saveFailed'));
       }
     },

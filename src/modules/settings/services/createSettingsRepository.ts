@@ -14,6 +14,7 @@ import {
 
 const SETTINGS_KEY = 'settings';
 const ONBOARDING_KEY = 'isOnboardingComplete';
+const NOTIFICATION_REQUEST_KEY = 'hasRequestedNotifications';
 
 /** Damaged settings can have held an opt-out, so they never enable reporting. */
 const FALLBACK_SETTINGS: Settings = {
@@ -28,6 +29,9 @@ export interface SettingsRepository {
   /** True once the user has answered the first-launch Permission screen. */
   isOnboardingComplete(): boolean;
   completeOnboarding(): void;
+  /** Stored, because Android reports one status for a refusal and no prompt. */
+  hasRequestedNotifications(): boolean;
+  markNotificationsRequested(): void;
 }
 
 export function createSettingsRepository(
@@ -37,6 +41,11 @@ export function createSettingsRepository(
   const settings$ = new BehaviorSubject(FALLBACK_SETTINGS);
   // This runs at launch, before an error boundary exists.
   runAndReport(crashSink, () => settings$.next(readSettings(store, crashSink)));
+
+  function readFlag(key: string): boolean {
+    return readRecord(store, key, z.boolean(), crashSink) ?? false;
+  }
+
   return {
     settings$,
     updateSettings(changes) {
@@ -44,9 +53,11 @@ export function createSettingsRepository(
       writeRecord(store, SETTINGS_KEY, settings);
       settings$.next(settings);
     },
-    isOnboardingComplete: () =>
-      readRecord(store, ONBOARDING_KEY, z.boolean(), crashSink) ?? false,
+    isOnboardingComplete: () => readFlag(ONBOARDING_KEY),
     completeOnboarding: () => writeRecord(store, ONBOARDING_KEY, true),
+    hasRequestedNotifications: () => readFlag(NOTIFICATION_REQUEST_KEY),
+    markNotificationsRequested: () =>
+      writeRecord(store, NOTIFICATION_REQUEST_KEY, true),
   };
 }
 

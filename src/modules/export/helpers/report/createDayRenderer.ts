@@ -1,3 +1,4 @@
+import {getNoAudioReason} from '@modules/incidents/helpers/getNoAudioReason';
 import type {ExportDay, ExportRow} from '../../types/ExportLog';
 import type {ReportContext} from '../../types/ReportContext';
 import {renderHtml, type Html} from './renderHtml';
@@ -47,9 +48,7 @@ function renderIncident(row: ExportRow, context: ReportContext): Html {
 function renderAudio(row: ExportRow, {t, clipPathById}: ReportContext): Html {
   const path = clipPathById.get(row.id);
   if (path === undefined) {
-    const reason = row.audioDeleted
-      ? 'deleted'
-      : (row.audioUnavailableReason ?? 'missing');
+    const reason = getNoAudioReason(row);
     return renderHtml`<p class="no-audio">${t(`report.noAudio.${reason}`)}</p>`;
   }
   // With preload="none", a report with thousands of players loads no audio.

@@ -1,6 +1,8 @@
 import {toLocalDate, type LocalDate} from '@helpers/localDate';
 import type {TimeInterval} from '@modules/monitoring/types/TimeInterval';
-import {HOUR_MS, HOURS_OF_DAY} from '../hours';
+import {HOURS_OF_DAY} from '../hours';
+
+const HOUR_MS = 3_600_000;
 
 /**
  * Returns the monitored milliseconds of each local hour, for the dates that have
