@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import type {Page} from 'playwright-core';
 import {setUpPreview} from './support/setUpPreview';
+import {openTab, recordIncident} from './support/userActions';
 
 const ROW_NAME = /^\d\d:\d\d:\d\d,/;
 const NOTE = '안방 바로 위. It woke the baby 👶';
@@ -12,24 +13,15 @@ function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', {name, exact: true});
 }
 
-function openTimeline(page: Page) {
-  return page.getByRole('tab', {name: 'Timeline'}).click();
-}
-
 /** Records the default scenario's noise, stops, and opens the incident. */
 async function openRecordedIncident(page: Page) {
-  await page.evaluate(async () => {
-    const {fastForward, services} = window.preview;
-    await services.monitoringController.start();
-    await fastForward(15_000);
-    await services.monitoringController.stop();
-  });
-  await openTimeline(page);
+  await recordIncident(page);
+  await openTab(page, 'Timeline');
   await getButton(page, ROW_NAME).click();
 }
 
-test('keeps a tag and a note after a relaunch', async t => {
-  const {page, relaunch} = await openApp(t, {speed: 0});
+test('keeps a tag and a note after a relaunch', async context => {
+  const {page, relaunch} = await openApp(context);
   await openRecordedIncident(page);
 
   await page.getByRole('checkbox', {name: 'Footsteps'}).click();
@@ -37,14 +29,14 @@ test('keeps a tag and a note after a relaunch', async t => {
   await getButton(page, 'Back').click();
   await getButton(page, /Footsteps, has a note$/).waitFor();
   await relaunch();
-  await openTimeline(page);
+  await openTab(page, 'Timeline');
   await getButton(page, /Footsteps, has a note$/).click();
 
   assert.equal(await page.getByRole('textbox').inputValue(), NOTE);
 });
 
-test('plays from the position that was dragged to', async t => {
-  const {page} = await openApp(t, {speed: 0});
+test('plays from the position that was dragged to', async context => {
+  const {page} = await openApp(context);
   await openRecordedIncident(page);
 
   await page.getByLabel('Position in the clip').click();
@@ -58,8 +50,8 @@ test('plays from the position that was dragged to', async t => {
   assert.ok(Math.abs(playback.positionMs / playback.durationMs - 0.5) < 0.05);
 });
 
-test('offers to play again at the end of the clip', async t => {
-  const {page} = await openApp(t, {speed: 0});
+test('offers to play again at the end of the clip', async context => {
+  const {page} = await openApp(context);
   await openRecordedIncident(page);
   await getButton(page, /^Play clip/).click();
   await page.getByTestId('playhead').waitFor();
@@ -67,11 +59,11 @@ test('offers to play again at the end of the clip', async t => {
   await page.evaluate(() => window.preview.fastForward(10_000));
 
   await getButton(page, /^Play clip/).waitFor();
-  assert.equal(await page.getByTestId('playhead').count(), 0);
+  await page.getByTestId('playhead').waitFor({state: 'detached'});
 });
 
-test('shares the clip under its start time', async t => {
-  const {page} = await openApp(t, {speed: 0});
+test('shares the clip under its start time', async context => {
+  const {page} = await openApp(context);
   await openRecordedIncident(page);
 
   const download = page.waitForEvent('download');
@@ -83,8 +75,8 @@ test('shares the clip under its start time', async t => {
   );
 });
 
-test('deletes the incident and its clip', async t => {
-  const {page} = await openApp(t, {speed: 0});
+test('deletes the incident and its clip', async context => {
+  const {page} = await openApp(context);
   await openRecordedIncident(page);
 
   await getButton(page, 'Delete incident').click();
@@ -97,9 +89,9 @@ test('deletes the incident and its clip', async t => {
   );
 });
 
-test('mounts a fraction of the rows of a busy day chosen in the calendar', async t => {
-  const {page} = await openApp(t, {speed: 0, sampleData: 'busyDay'});
-  await openTimeline(page);
+test('mounts a fraction of the rows of a busy day chosen in the calendar', async context => {
+  const {page} = await openApp(context, {sampleData: 'busyDay'});
+  await openTab(page, 'Timeline');
 
   await getButton(page, /choose a day$/).click();
   await getButton(page, '9 Mar 2026, has incidents').click();

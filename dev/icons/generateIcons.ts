@@ -1,12 +1,12 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {Page} from 'playwright-core';
-import {launchChromium} from '../../e2e/support/launchChromium';
+import {launchChromium} from '../launchChromium';
+import {PROJECT_ROOT} from '../projectRoot';
 import {CANVAS_SIZE, MARK_SVG} from './artwork';
 import {BITMAPS, type Bitmap} from './bitmaps';
 import {createVectorDrawables} from './createVectorDrawables';
 
-const PROJECT_ROOT = path.join(__dirname, '../..');
 const DRAWABLE_DIRECTORY = 'android/app/src/main/res/drawable';
 
 async function writeProjectFile(outputPath: string, data: string | Buffer) {

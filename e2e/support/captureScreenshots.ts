@@ -70,7 +70,6 @@ async function captureScreenshot(
   variant: Variant,
 ) {
   const app = await preview.openApp({
-    speed: 0,
     ...scenario.options,
     ...variant.options,
   });

@@ -5,6 +5,7 @@ import type {PreviewOptions} from '../../dev/preview/previewOptions';
 /** The first load waits for Metro to build the bundle. */
 const LOAD_TIMEOUT_MS = 300_000;
 const RENDER_TIMEOUT_MS = 60_000;
+const ACTION_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 50;
 
 export interface AppOptions extends Partial<PreviewOptions> {
@@ -27,7 +28,8 @@ export interface AppPage {
 
 /**
  * Opens the app on a fresh fake device. Unlike the preview's own defaults,
- * microphone access is granted and the first-launch screen is behind it.
+ * microphone access is granted, the first-launch screen is behind it, and
+ * simulated time passes only when the caller advances it.
  */
 export async function openApp(
   browser: Browser,
@@ -50,6 +52,7 @@ export async function openApp(
     locale: language === 'ko' ? 'ko-KR' : 'en-GB',
     timezoneId: timeZone,
   });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const errors: Error[] = [];
   page.on('pageerror', error => errors.push(error));
   // tsx wraps named functions in __name(), also those passed to page.evaluate.
@@ -93,6 +96,7 @@ function createAppUrl(previewUrl: string, options: Partial<PreviewOptions>) {
   const url = new URL(previewUrl);
   const parameters: Partial<PreviewOptions> = {
     microphone: 'granted',
+    speed: 0,
     startedAt: '2026-03-10T22:30:00',
     systemBars: true,
     ...options,

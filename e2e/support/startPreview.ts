@@ -1,5 +1,5 @@
+import {launchChromium} from '../../dev/launchChromium';
 import type {PreviewServer} from '../../dev/server/startPreviewServer';
-import {launchChromium} from './launchChromium';
 import {openApp, type AppOptions, type AppPage} from './openApp';
 
 export interface Preview {

@@ -12,9 +12,9 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, test} from 'node:test';
 import {unzipSync} from 'fflate';
-import type {ReplayOutput} from '../dev/replay/main';
+import {PROJECT_ROOT} from '../../dev/projectRoot';
+import type {ReplayOutput} from '../../dev/replay/main';
 
-const PROJECT_ROOT = path.resolve(__dirname, '..');
 const STARTED_AT = '2026-03-10T23:00:00.000Z';
 const directory = mkdtempSync(path.join(tmpdir(), 'thudlog-replay-'));
 
@@ -23,13 +23,18 @@ after(() => rmSync(directory, {recursive: true}));
 /** Writes faint noise with a tone of -20 dBFS RMS between two times. */
 function createAudioFile(
   name: string,
-  {toneStart = 4, toneEnd = 7, seconds = 15, channelCount = 1} = {},
+  {
+    toneStartSeconds = 4,
+    toneEndSeconds = 7,
+    durationSeconds = 15,
+    channelCount = 1,
+  } = {},
 ) {
-  const signal = `0.1414*sin(2*PI*440*t)*between(t,${toneStart},${toneEnd})+0.001*(random(0)-0.5)`;
+  const signal = `0.1414*sin(2*PI*440*t)*between(t,${toneStartSeconds},${toneEndSeconds})+0.001*(random(0)-0.5)`;
   const channels = Array(channelCount).fill(signal).join('|');
   execFileSync('ffmpeg', [
     ...['-v', 'error', '-y', '-f', 'lavfi'],
-    ...['-i', `aevalsrc='${channels}':s=22050:d=${seconds}`],
+    ...['-i', `aevalsrc='${channels}':s=22050:d=${durationSeconds}`],
     path.join(directory, name),
   ]);
   return name;
@@ -147,7 +152,10 @@ test('stops the session at the end of the file', () => {
 });
 
 test('splits a long tone at maxClipMs and loses no audio', () => {
-  const name = createAudioFile('long.wav', {toneEnd: 154, seconds: 160});
+  const name = createAudioFile('long.wav', {
+    toneEndSeconds: 154,
+    durationSeconds: 160,
+  });
 
   const {incidents} = replayFile(name, ['--settings', '{"maxClipMs": 60000}']);
 
@@ -163,7 +171,7 @@ test('splits a long tone at maxClipMs and loses no audio', () => {
 });
 
 test('recovers a playable partial clip with --kill-at-ms', () => {
-  const name = createAudioFile('open.wav', {toneEnd: 14});
+  const name = createAudioFile('open.wav', {toneEndSeconds: 14});
 
   const output = replayFile(name, ['--kill-at-ms', '10050']);
 
@@ -200,7 +208,7 @@ test('puts the recorded clip in the archive with --export', () => {
 });
 
 test('writes both files with --export even if there is no incident', () => {
-  const paths = exportFile(createAudioFile('quiet.wav', {seconds: 3}));
+  const paths = exportFile(createAudioFile('quiet.wav', {durationSeconds: 3}));
 
   assert.deepEqual(
     paths.map(filePath => path.basename(filePath)),
