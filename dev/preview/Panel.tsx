@@ -31,8 +31,12 @@ export function Panel(props: Props) {
       return;
     }
     setMessage('Working…');
-    await action(controls);
-    setMessage(doneMessage);
+    try {
+      await action(controls);
+      setMessage(doneMessage);
+    } catch (error) {
+      setMessage(String(error));
+    }
   }
 
   function renderButton(label: string, action: Action, doneMessage?: string) {

@@ -54,9 +54,10 @@ export async function launchApp(root: Root) {
       recorder.setFault(isActive ? fault : null);
     },
     changeMicrophoneAccess(status) {
+      const wasLocked = !appLifecycle.isForeground$.getValue();
       controls.setLocked(true);
       permissions.setMicrophoneStatus(status);
-      controls.setLocked(false);
+      controls.setLocked(wasLocked);
     },
     loadSampleData: name => loadSampleData(name, device, services),
     forceClose() {

@@ -18,7 +18,7 @@ interface SystemState {
 /** A key is SYSTEM_KEY, a store id or a path. null marks a removed file. */
 type StoredValue = SystemState | Map<string, string> | Uint8Array | null;
 
-export interface PersistentDevice {
+interface PersistentDevice {
   device: FakeDevice;
   /** True if the browser held no earlier state. */
   isFresh: boolean;

@@ -4,14 +4,17 @@
 }
 @font-face {
   font-family: Inter-Medium;
+  font-weight: 500;
   src: url('/assets/src/assets/fonts/Inter-Medium.ttf');
 }
 @font-face {
   font-family: Inter-SemiBold;
+  font-weight: 600;
   src: url('/assets/src/assets/fonts/Inter-SemiBold.ttf');
 }
 @font-face {
   font-family: Inter-Bold;
+  font-weight: 700;
   src: url('/assets/src/assets/fonts/Inter-Bold.ttf');
 }
 @font-face {
@@ -48,6 +51,22 @@ body,
 .app,
 .app body {
   overflow: hidden;
+}
+/*
+ * Inter has no Hangul. A phone gives the fallback font the weight of the font
+ * file, but a browser gives it the weight of the element.
+ */
+.app [style*='Inter-Regular'] {
+  font-weight: 400;
+}
+.app [style*='Inter-Medium'] {
+  font-weight: 500;
+}
+.app [style*='Inter-SemiBold'] {
+  font-weight: 600;
+}
+.app [style*='Inter-Bold'] {
+  font-weight: 700;
 }
 .app * {
   scrollbar-width: none;

@@ -46,15 +46,15 @@ export function startSimulation(
     }
   }
 
-  async function tick() {
+  async function runTick() {
     try {
       await enqueue(playDueSamples);
     } finally {
-      setTimeout(tick, TICK_INTERVAL_MS);
+      setTimeout(runTick, TICK_INTERVAL_MS);
     }
   }
 
-  tick();
+  runTick();
 
   return {
     setScenario(name) {
