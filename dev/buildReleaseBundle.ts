@@ -1,7 +1,5 @@
 import {execFileSync} from 'node:child_process';
-import path from 'node:path';
-
-export const PROJECT_ROOT = path.join(__dirname, '..');
+import {PROJECT_ROOT} from './projectRoot';
 
 interface BundleOptions {
   /** Relative to the project root. */

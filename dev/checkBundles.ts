@@ -2,13 +2,14 @@ import {execFileSync} from 'node:child_process';
 import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {buildReleaseBundle, PROJECT_ROOT} from './buildReleaseBundle';
+import {MEGABYTE} from '@modules/clips/helpers/storageLimits';
+import {buildReleaseBundle} from './buildReleaseBundle';
+import {PROJECT_ROOT} from './projectRoot';
 
 const ENTRY_FILE = 'index.js';
 const PLATFORMS = ['android', 'ios'];
 const FORBIDDEN_DIRECTORIES = ['benchmarks', 'dev', 'e2e', 'test', '__tests__'];
-const BYTES_PER_MEGABYTE = 1_000_000;
-const MAX_BUNDLE_BYTES = 5.5 * BYTES_PER_MEGABYTE;
+const MAX_BUNDLE_BYTES = 5.5 * MEGABYTE;
 const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -40,7 +41,7 @@ function findForbiddenModules(sourceMapPath: string): string[] {
 }
 
 function formatMegabytes(byteCount: number): string {
-  return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
+  return `${(byteCount / MEGABYTE).toFixed(2)} MB`;
 }
 
 /** Prints the sizes, and returns a message for each violated rule. */

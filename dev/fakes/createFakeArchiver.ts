@@ -5,7 +5,7 @@ import type {FakeDisk} from './createFakeDisk';
 import type {FakeProcess} from './createFakeProcess';
 import {flushPromises} from './flushPromises';
 
-export interface FakeArchiver extends Archiver {
+interface FakeArchiver extends Archiver {
   failNextZip(error?: Error): void;
   /** Holds the call halfway. Returns the function that lets it continue. */
   holdNextZip(): () => void;
@@ -22,7 +22,7 @@ export function createFakeArchiver(
     failNextZip: faults.failNext,
     holdNextZip: faults.holdNext,
     async createZip({sourceDirectory, targetPath, onProgress, signal}) {
-      const abortion = new Promise(resolve => {
+      const abortEvent = new Promise(resolve => {
         signal.addEventListener('abort', resolve);
       });
       const chunks: Uint8Array[] = [];
@@ -42,7 +42,7 @@ export function createFakeArchiver(
       const paths = disk.listPaths(sourceDirectory);
       for (const [index, path] of paths.entries()) {
         if (index === Math.floor(paths.length / 2)) {
-          await Promise.race([faults.applyFaults(), abortion]);
+          await Promise.race([faults.applyFaults(), abortEvent]);
         }
         const entry = new ZipPassThrough(
           path.slice(sourceDirectory.length + 1),

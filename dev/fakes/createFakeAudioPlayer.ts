@@ -41,7 +41,10 @@ export function createFakeAudioPlayer(
     playback = nextPlayback;
     stopInterval();
     if (playback?.isPlaying) {
-      stopInterval = clock.startNativeInterval(advance, PROGRESS_INTERVAL_MS);
+      stopInterval = clock.startNativeInterval(
+        advancePosition,
+        PROGRESS_INTERVAL_MS,
+      );
     }
     playbackChanges.emit(playback);
   }
@@ -75,7 +78,7 @@ export function createFakeAudioPlayer(
     endEvents.emit();
   }
 
-  function advance() {
+  function advancePosition() {
     const loaded = getLoadedPlayback();
     const positionMs = loaded.positionMs + PROGRESS_INTERVAL_MS;
     if (positionMs >= loaded.durationMs) {

@@ -3,7 +3,7 @@ import {toLocalDate} from '@helpers/localDate';
 import type {DatePicker, DatePickerProps} from '@nativeModules/DatePicker';
 import type {DeviceInfo} from '@nativeModules/DeviceInfo';
 
-export interface FakeDatePicker extends DatePicker {
+interface FakeDatePicker extends DatePicker {
   /** The props of the mounted picker, or null. */
   getProps(): DatePickerProps | null;
   /** Throws for a day outside minimumDate and maximumDate. */

@@ -24,7 +24,7 @@ import {
 
 const DEFAULT_STARTED_AT_MS = Date.parse('2026-03-10T12:00:00Z');
 
-export interface FakeDeviceOptions {
+interface FakeDeviceOptions {
   platform?: DeviceInfo['platform'];
   startedAtMs?: number;
   microphoneStatus?: PermissionStatus;

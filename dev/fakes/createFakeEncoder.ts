@@ -1,4 +1,4 @@
-import {FRAME_DURATION_MS} from './audio/adts';
+import {FRAME_DURATION_MS} from '@modules/clips/helpers/parseAdtsFrames';
 import type {FrameSource} from './audio/soundFrames';
 import type {FakeDisk} from './createFakeDisk';
 
@@ -16,7 +16,7 @@ export function createFakeEncoder(disk: FakeDisk, path: string) {
   disk.writeBytes(path, new Uint8Array());
 
   /** The native recorder reports no write error; the audio is lost. */
-  function write(bytes: Uint8Array | undefined) {
+  function writeFrame(bytes: Uint8Array | undefined) {
     if (bytes && disk.exists(path) && bytes.length <= disk.getFreeBytes()) {
       disk.appendBytes(path, bytes);
     }
@@ -31,17 +31,17 @@ export function createFakeEncoder(disk: FakeDisk, path: string) {
         bufferedFrames.push(getFrame(frameCount));
         frameCount += 1;
         if (bufferedFrames.length > BUFFERED_FRAME_COUNT) {
-          write(bufferedFrames.shift());
+          writeFrame(bufferedFrames.shift());
         }
       }
     },
     flush() {
-      bufferedFrames.splice(0).forEach(write);
+      bufferedFrames.splice(0).forEach(writeFrame);
     },
     /** Writes half of the next frame and loses the rest of the buffer. */
     truncate() {
       const [frame] = bufferedFrames.splice(0);
-      write(frame?.subarray(0, Math.floor(frame.length / 2)));
+      writeFrame(frame?.subarray(0, Math.floor(frame.length / 2)));
     },
   };
 }

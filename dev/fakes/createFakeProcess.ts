@@ -1,6 +1,6 @@
 import {createEmitter} from '@helpers/createEmitter';
 
-export interface StorageOperation {
+interface StorageOperation {
   kind: 'store' | 'file';
   /** The method of KeyValueStore or FileSystem. */
   method: string;
@@ -10,7 +10,7 @@ export interface StorageOperation {
 }
 
 /** Runs before the operation. It may throw, or kill the process. */
-export type OperationHook = (operation: StorageOperation) => void;
+type OperationHook = (operation: StorageOperation) => void;
 
 export type FakeProcess = ReturnType<typeof createFakeProcess>;
 

@@ -8,7 +8,7 @@ export interface RecordedShare extends SharedFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
-export interface FakeShareSheet extends ShareSheet {
+interface FakeShareSheet extends ShareSheet {
   /** Every successful share, in order. */
   readonly shares: RecordedShare[];
   onShare(listener: (share: RecordedShare) => void): void;

@@ -4,7 +4,7 @@ import type {FakeProcess} from './createFakeProcess';
 /** The contents of the stores, which outlive a process. */
 export type StoreContents = Record<StoreId, Map<string, string>>;
 
-export interface FakeStore extends KeyValueStore {
+interface FakeStore extends KeyValueStore {
   /** Counts calls since the launch or the last resetCallCounts(). */
   readonly callCounts: Record<keyof KeyValueStore, number>;
   resetCallCounts(): void;

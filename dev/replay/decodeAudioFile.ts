@@ -3,12 +3,9 @@ import {once} from 'node:events';
 import {statSync} from 'node:fs';
 import type {Readable} from 'node:stream';
 import {buffer, text} from 'node:stream/consumers';
+import {SAMPLE_RATE_HZ} from '@modules/clips/helpers/parseAdtsFrames';
 import {SAMPLE_INTERVAL_MS, SILENCE_DBFS} from '@nativeModules/Recorder';
-import {
-  FFMPEG_ADTS_ARGUMENTS,
-  SAMPLE_RATE_HZ,
-  splitAdtsFrames,
-} from '../fakes/audio/adts';
+import {FFMPEG_ADTS_ARGUMENTS, splitAdtsFrames} from '../fakes/audio/adts';
 import type {ReplayOptions} from './parseReplayOptions';
 
 const PCM_SAMPLE_BYTES = Float32Array.BYTES_PER_ELEMENT;

@@ -1,6 +1,6 @@
+import {FRAME_DURATION_MS} from '@modules/clips/helpers/parseAdtsFrames';
 import {createM4aWriter} from '@modules/clips/services/createM4aWriter';
 import {SAMPLE_INTERVAL_MS} from '@nativeModules/Recorder';
-import {FRAME_DURATION_MS} from '../fakes/audio/adts';
 import {getSoundFrames} from '../fakes/audio/soundFrames';
 import type {SoundLevel} from '../preview/noisePatterns';
 

@@ -1,7 +1,5 @@
-import path from 'node:path';
 import {getDefaultConfig, mergeConfig} from '@react-native/metro-config';
-
-const PROJECT_ROOT = path.resolve(__dirname, '../..');
+import {PROJECT_ROOT} from '../projectRoot';
 
 /** The phone's configuration with react-native mapped to react-native-web. */
 export function createMetroConfig() {

@@ -1,6 +1,6 @@
+import {FRAME_DURATION_MS} from '@modules/clips/helpers/parseAdtsFrames';
 import {
   ADTS_HEADER_BYTES,
-  FRAME_DURATION_MS,
   splitAdtsFrames,
 } from '../../../dev/fakes/audio/adts';
 import {getFrameLevelDb} from '../../../dev/fakes/audio/soundFrames';

@@ -1,7 +1,7 @@
 /* eslint-disable no-bitwise -- ADTS fields are not byte-aligned. */
 
-export const SAMPLE_RATE_HZ = 22_050;
-export const FRAME_DURATION_MS = (1024 / SAMPLE_RATE_HZ) * 1000;
+import {SAMPLE_RATE_HZ} from '@modules/clips/helpers/parseAdtsFrames';
+
 export const ADTS_HEADER_BYTES = 7;
 
 /** The recorder's format. bitexact omits the encoder's name from the frames. */
@@ -19,7 +19,10 @@ export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
-/** `stream` holds whole frames. The results are views of it. */
+/**
+ * `stream` holds whole frames, and the results are views of it. This does not
+ * use parseAdtsFrames, so that a fault in that parser cannot shape its own input.
+ */
 export function splitAdtsFrames(stream: Uint8Array): Uint8Array[] {
   const view = createDataView(stream);
   const frames: Uint8Array[] = [];

@@ -2,7 +2,8 @@
 import {execFileSync} from 'node:child_process';
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {FFMPEG_ADTS_ARGUMENTS, SAMPLE_RATE_HZ, splitAdtsFrames} from './adts';
+import {SAMPLE_RATE_HZ} from '@modules/clips/helpers/parseAdtsFrames';
+import {FFMPEG_ADTS_ARGUMENTS, splitAdtsFrames} from './adts';
 
 const LOOP_FRAME_COUNT = 32;
 /** The encoder's first frames hold its priming samples. */
