@@ -16,10 +16,17 @@ const SHARED_DIRECTORIES = [
   'nativeModules',
   'styles',
 ].map(name => `./src/${name}`);
+const TEST_DIRECTORIES = ['./__tests__', './benchmarks', './e2e', './test'];
 
 const importZones = [
-  {target: ['./src', './App.tsx', './index.js'], from: ['./dev', './test']},
-  {target: './dev', from: ['./test', './src/nativeModules/adapters']},
+  {
+    target: ['./src', './App.tsx', './index.js'],
+    from: ['./dev', ...TEST_DIRECTORIES],
+  },
+  {
+    target: './dev',
+    from: [...TEST_DIRECTORIES, './src/nativeModules/adapters'],
+  },
   {
     target: SHARED_DIRECTORIES,
     from: ['./src/app', './src/modules', './src/navigation', './src/screens'],
@@ -48,7 +55,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['android/', 'ios/', 'coverage/'],
+  ignorePatterns: ['android/', 'ios/', 'coverage/', '!.*.js'],
   settings: {'import/resolver': {typescript: true}},
   rules: {
     'import/no-cycle': ['error', {ignoreExternal: true}],

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler';
-import {createAppServices} from '@app/createAppServices';
 import {AppRegistry} from 'react-native';
+import {createAppServices} from '@app/createAppServices';
 import {createNativeServices} from '@nativeModules/adapters/createNativeServices';
 import {App} from './App';
 import {name as appName} from './app.json';
