@@ -4,6 +4,11 @@ module.exports = {
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   // The first test of a file also pays for transforming the app's modules.
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores is half of them.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
+  // A global is slow to look up in the sandbox, and each sample uses Math.
+  sandboxInjectedGlobals: ['Math'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: {

@@ -3,6 +3,9 @@ import fc from 'fast-check';
 
 fc.configureGlobal({seed: 20270111});
 
+// React captures a stack for each element, which is slow at Jest's limit of 100.
+Error.stackTraceLimit = 20;
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

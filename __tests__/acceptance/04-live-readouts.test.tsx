@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Path} from 'react-native-svg';
 import {renderListeningApp} from '../../test/openScreens';
-import {runInAct} from '../../test/renderApp';
+import {renderApp, runInAct} from '../../test/renderApp';
 
 /** The curve is drawn only after its plot has been measured. */
 function layOutChart() {
@@ -21,8 +21,12 @@ function getFigureDb(label: RegExp): number {
 }
 
 test('the graph changes 10 times a second after 60 s', async () => {
-  const app = await renderListeningApp();
-  await runInAct(() => app.emitQuiet(60_000));
+  const app = await renderApp({
+    async arrange({controller, emitQuiet}) {
+      await controller.start();
+      await emitQuiet(60_000);
+    },
+  });
   layOutChart();
 
   const curvePaths = new Set();

@@ -18,8 +18,6 @@ async function launchWithClip() {
   return {app, sourcePath: app.audioFiles.getClipPath(incident.audioUri)};
 }
 
-afterEach(() => setTimeZone('UTC'));
-
 test('holds the clips, the workbook, the report and the checksums', async () => {
   const {app} = await launchWithClip();
 

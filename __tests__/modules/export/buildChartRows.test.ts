@@ -14,8 +14,6 @@ function getEarlyCoverage(date: string, interval) {
   return row.cells.slice(0, 5).map(cell => cell.coverage);
 }
 
-afterEach(() => setTimeZone('UTC'));
-
 test('tells fully, partly and not monitored hours apart', () => {
   const interval = createInterval('2026-03-10T01:30Z', '2026-03-10T03:58Z');
 

@@ -11,8 +11,6 @@ async function exportRow(overrides) {
   return incidents.rows[0];
 }
 
-afterEach(() => setTimeZone('UTC'));
-
 test('writes an incident with its levels and duration rounded to one decimal', async () => {
   const row = await exportRow({
     startedAt: '2026-03-10T02:04:05.900Z',

@@ -1,4 +1,4 @@
-import {render, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import * as appTextModule from '@components/AppText';
 import {renderListeningApp} from '../../../test/openScreens';

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {createIncident} from '../../../test/createIncident';
 import {failOperations} from '../../../test/failOperations';
-import {pressAndroidBack} from '../../../test/pressAndroidBack';
 import {openSettings} from '../../../test/openScreens';
+import {pressAndroidBack} from '../../../test/pressAndroidBack';
 import {pressButton, runInAct, typeText} from '../../../test/renderApp';
 
 function getInput() {

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
 import {createIncident} from '../../../test/createIncident';
+import {createSession} from '../../../test/createSession';
 import {failOperations} from '../../../test/failOperations';
 import {LOUD_DB, QUIET_DB, SETTLE_MS} from '../../../test/launchServices';
 import {openTimeline, ROW_NAME} from '../../../test/openScreens';
@@ -22,18 +23,9 @@ function listRowTimes() {
 
 function addSession(startedAt, endedAt) {
   return ({sessionRepository}) =>
-    sessionRepository.saveStoppedSession({
-      id: 'session',
-      startedAt,
-      endedAt,
-      state: 'stopped',
-      stopReason: 'user',
-      leqDb: null,
-      peakDb: null,
-      sampleCount: 0,
-      energySum: 0,
-      pauseIntervals: [],
-    });
+    sessionRepository.saveStoppedSession(
+      createSession('session', startedAt, endedAt),
+    );
 }
 
 describe('rows', () => {
@@ -356,4 +348,15 @@ test('reads no incident while another tab is open', async () => {
   await runInAct(() => incidentRepository.addIncident(createIncident(), []));
 
   expect(listIncidents).not.toHaveBeenCalled();
+});
+
+test('keeps its list mounted while it is hidden for an hour', async () => {
+  await openTimeline({incidents: [{}]});
+  const row = screen.getByRole('button', {name: ROW_NAME});
+  await pressButton('Settings');
+  await runInAct(() => jest.advanceTimersByTime(3_600_000));
+
+  await pressButton('Timeline');
+
+  expect(row).toBeOnTheScreen();
 });

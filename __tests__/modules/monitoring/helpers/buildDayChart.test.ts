@@ -4,8 +4,6 @@ import {
 } from '@modules/monitoring/helpers/buildDayChart';
 import {createIncident} from '../../../../test/createIncident';
 
-afterEach(() => setTimeZone('UTC'));
-
 describe.each([
   {
     date: '2026-03-29',

@@ -3,21 +3,6 @@ import {launchServices, startMonitoring} from '../../../../test/launchServices';
 
 const HOUR_MS = 3_600_000;
 
-function createSession(id, startedAt, endedAt, pauseIntervals = []) {
-  return {
-    id,
-    startedAt,
-    endedAt,
-    state: 'stopped',
-    stopReason: 'user',
-    leqDb: 40,
-    peakDb: 60,
-    sampleCount: 1,
-    energySum: 10_000,
-    pauseIntervals,
-  };
-}
-
 async function saveSessions(...sessions) {
   const {sessionRepository} = await launchServices();
   sessions.forEach(sessionRepository.saveStoppedSession);

@@ -1,8 +1,8 @@
+import {MEGABYTE} from '@modules/clips/helpers/storageLimits';
 import {createFakeDevice} from '../../../../dev/fakes/createFakeDevice';
 import {flushPromises} from '../../../../dev/fakes/flushPromises';
 import {launchServices, startMonitoring} from '../../../../test/launchServices';
 
-const MEGABYTE = 1_000_000;
 const MINUTE_MS = 60_000;
 
 const getCaptureCount = app => app.device.recorder.startedPaths.length;
