@@ -1,4 +1,5 @@
 import {sumIntervalsMs} from '@modules/monitoring/helpers/sumIntervalsMs';
+import {createSession} from '../../../../test/createSession';
 import {launchServices, startMonitoring} from '../../../../test/launchServices';
 
 const HOUR_MS = 3_600_000;
