@@ -289,3 +289,16 @@ describe('exporting', () => {
     );
   });
 });
+
+test('does not show the previous row count while it reads again', async () => {
+  const {incidentRepository} = await openExport(INCIDENTS);
+  await pressButton('Back');
+  await runInAct(() =>
+    incidentRepository.addIncident(createIncident(INCIDENTS[1]), []),
+  );
+
+  fireEvent.press(screen.getByRole('button', {name: 'Export'}));
+
+  expect(screen.queryByLabelText('4 rows will be exported')).toBeNull();
+  await screen.findByLabelText('5 rows will be exported');
+});

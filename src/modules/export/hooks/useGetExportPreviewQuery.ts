@@ -17,5 +17,7 @@ export function useGetExportPreviewQuery({
       unfilteredCount: all.incidentCount,
     }),
     placeholderData: keepPreviousData,
+    // A cached preview would show outdated figures during a long read.
+    gcTime: 0,
   });
 }

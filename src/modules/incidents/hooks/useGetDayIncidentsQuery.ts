@@ -14,6 +14,7 @@ export function useGetDayIncidentsQuery(date: LocalDate) {
     queryKey: [INCIDENTS_QUERY_KEY, 'day', date],
     queryFn: () =>
       incidentRepository.listIncidents({from: date, to: date}).reverse(),
-    subscribed: useIsFocused(),
+    // `subscribed` would let the data expire, which resets the scroll position.
+    enabled: useIsFocused(),
   });
 }
