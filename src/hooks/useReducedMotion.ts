@@ -1,5 +1,5 @@
 import {useAppTheme} from './useAppTheme';
 
 export function useReducedMotion(): boolean {
-  return useAppTheme().animation.scale === 0;
+  return useAppTheme().isMotionReduced;
 }

@@ -7,9 +7,14 @@ import {
 import {DARK_COLORS, LIGHT_COLORS, type ColorTokens} from './colors';
 import {FONT_FAMILIES} from './typography';
 
-export type AppTheme = MD3Theme & ColorTokens;
+type ColorTheme = MD3Theme & ColorTokens;
 
-function createTheme(baseTheme: MD3Theme, tokens: ColorTokens): AppTheme {
+export interface AppTheme extends ColorTheme {
+  /** Not `animation.scale`, which PaperProvider resets to 1 in a custom theme. */
+  isMotionReduced: boolean;
+}
+
+function createTheme(baseTheme: MD3Theme, tokens: ColorTokens): ColorTheme {
   const {background, foreground, border} = tokens;
   return {
     ...baseTheme,
