@@ -1,3 +1,4 @@
+import {useContext} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {useAppTheme} from '@hooks/useAppTheme';
 import type {ForegroundTone} from '@styles/colors';
@@ -6,6 +7,7 @@ import {
   TEXT_VARIANTS,
   type TextVariant,
 } from '@styles/typography';
+import {FontScaleLimitContext} from './FontScaleLimit';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,14 +26,16 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const {foreground} = useAppTheme();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={fontScaleLimit ?? MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         TEXT_VARIANTS[variant],
         {color: foreground[tone]},
+        fontScaleLimit !== undefined && styles.limited,
         isTabular && styles.tabular,
         isCentered && styles.centered,
         style,
@@ -41,6 +45,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  // Android would scale a line height past the limit.
+  limited: {lineHeight: undefined},
   tabular: {fontVariant: ['tabular-nums']},
   centered: {textAlign: 'center'},
 });

@@ -23,6 +23,7 @@ export const AxisLabels = memo(function AxisLabelsView({
           tone="secondary"
           style={[
             styles.label,
+            labels.length === 3 && styles.equalColumn,
             index === 0 && styles.first,
             index === labels.length - 1 && styles.last,
           ]}>
@@ -36,6 +37,8 @@ export const AxisLabels = memo(function AxisLabelsView({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   label: {flex: 2, textAlign: 'center'},
+  // One inner label is centred at any width, so the outer two can have more room.
+  equalColumn: {flex: 1},
   first: {flex: 1, textAlign: 'left'},
   last: {flex: 1, textAlign: 'right'},
 });

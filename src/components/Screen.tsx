@@ -11,16 +11,17 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppTheme} from '@hooks/useAppTheme';
 import {CARD_GAP, SCREEN_PADDING} from '@styles/metrics';
+import {FontScaleLimit} from './FontScaleLimit';
 
 /** Window height divided by font scale. Below it, a fixed footer would hide the content. */
 const MIN_HEIGHT_FOR_FIXED_FOOTER = 500;
 
 interface ScreenProps {
   header?: ReactNode;
-  /** The main actions of a scrollable screen, at the bottom edge. */
+  /** Actions at the bottom edge, which follow the content when the text is large. */
   footer?: ReactNode;
-  /** A message that stays in view below the content, at every font scale. */
-  notice?: ReactNode;
+  /** One action or message that stays at the bottom edge, at every font scale. */
+  bottomBar?: ReactNode;
   /** Pass false when the child is a list that scrolls and pads itself. */
   isScrollable?: boolean;
   scrollViewRef?: Ref<ScrollView>;
@@ -30,7 +31,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
-  notice,
+  bottomBar,
   isScrollable = true,
   scrollViewRef,
   children,
@@ -44,7 +45,7 @@ export function Screen({
   const isFooterInline = height / fontScale < MIN_HEIGHT_FOR_FIXED_FOOTER;
   const inlineFooter = isFooterInline && footer;
   const fixedFooter = !isFooterInline && footer;
-  const hasFixedContent = Boolean(notice || fixedFooter);
+  const hasFixedContent = Boolean(bottomBar || fixedFooter);
 
   return (
     // An edge-to-edge Android window does not resize for the keyboard. On iOS
@@ -61,7 +62,7 @@ export function Screen({
           paddingRight: insets.right,
         },
       ]}>
-      {header}
+      <FontScaleLimit>{header}</FontScaleLimit>
       {isScrollable ? (
         <ScrollView
           ref={scrollViewRef}
@@ -82,7 +83,7 @@ export function Screen({
       )}
       {hasFixedContent && (
         <View style={[styles.fixedFooter, {paddingBottom}]}>
-          {notice}
+          <FontScaleLimit>{bottomBar}</FontScaleLimit>
           {fixedFooter}
         </View>
       )}

@@ -28,7 +28,7 @@ export const TEXT_VARIANTS = {
     letterSpacing: -0.6,
   },
   title: {fontFamily: bold, fontSize: 22},
-  modalTitle: {fontFamily: semiBold, fontSize: 20, lineHeight: 26},
+  modalTitle: {fontFamily: semiBold, fontSize: 20},
   heading: {fontFamily: bold, fontSize: 18, lineHeight: 24},
   label: {fontFamily: medium, fontSize: 16, lineHeight: 22},
   body: {fontFamily: regular, fontSize: 16, lineHeight: 24},
@@ -43,6 +43,7 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const MAX_AXIS_FONT_SCALE = 1.3;
+export const MAX_BAR_FONT_SCALE = 1.25;
 
 /**
  * Limits for text that is already large, or that labels a fixed geometry. These
@@ -53,6 +54,7 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   displaySmall: 1.3,
   largeTitle: 1.4,
   title: 1.6,
+  modalTitle: 1.6,
   unit: 1.6,
   axis: MAX_AXIS_FONT_SCALE,
 };

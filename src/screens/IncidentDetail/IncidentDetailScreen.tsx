@@ -74,7 +74,7 @@ export function IncidentDetailScreen({
           }
         />
       }
-      notice={isListeningPaused && <ListeningPausedNotice />}>
+      bottomBar={isListeningPaused && <ListeningPausedNotice />}>
       <Fragment key={timeZone}>
         <IncidentPlayerCard incident={incident} />
         <IncidentFigures incident={incident} />

@@ -4,9 +4,9 @@ import {TabHeader} from '@components/TabHeader';
 import type {LocalDate} from '@helpers/localDate';
 import {IdleCard} from '@modules/monitoring/components/IdleCard';
 import {LevelCard} from '@modules/monitoring/components/LevelCard';
+import {MonitoringButtons} from '@modules/monitoring/components/MonitoringButtons';
 import {MonitoringNoticeBanner} from '@modules/monitoring/components/MonitoringNoticeBanner';
 import {PauseBanner} from '@modules/monitoring/components/PauseBanner';
-import {StartStopButton} from '@modules/monitoring/components/StartStopButton';
 import {StatusChip} from '@modules/monitoring/components/StatusChip';
 import {StorageNotice} from '@modules/monitoring/components/StorageNotice';
 import {SuggestionSheet} from '@modules/monitoring/components/SuggestionSheet';
@@ -44,8 +44,8 @@ export function MonitorScreen({navigation}: TabScreenProps<'Monitor'>) {
           trailing={<StatusChip />}
         />
       }
-      footer={<StartStopButton onStart={startSession} />}>
-      <PauseBanner onResume={startSession} />
+      bottomBar={<MonitoringButtons onStart={startSession} />}>
+      <PauseBanner />
       <MonitoringNoticeBanner
         onRequestAccess={() => navigation.navigate('Permission')}
       />

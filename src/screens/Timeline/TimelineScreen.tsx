@@ -55,7 +55,7 @@ export function TimelineScreen({
           }
         />
       }
-      notice={isListeningPaused && <ListeningPausedNotice />}>
+      bottomBar={isListeningPaused && <ListeningPausedNotice />}>
       <DateBar
         date={date}
         today={today}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/AppText';
+import {FontScaleLimit} from '@components/FontScaleLimit';
 import {Icon} from '@components/Icon';
 import {Touchable} from '@components/Touchable';
 import {useAppTheme} from '@hooks/useAppTheme';
@@ -40,13 +41,15 @@ export function RangePresetTabs({
               isSelected && {backgroundColor: background.tonal},
             ]}>
             {isSelected && <Icon name="check" size={16} tone="onTonal" />}
-            <AppText
-              variant="labelSmall"
-              tone={isSelected ? 'onTonal' : 'primary'}
-              isCentered
-              style={styles.label}>
-              {label}
-            </AppText>
+            <FontScaleLimit>
+              <AppText
+                variant="labelSmall"
+                tone={isSelected ? 'onTonal' : 'primary'}
+                isCentered
+                style={styles.label}>
+                {label}
+              </AppText>
+            </FontScaleLimit>
           </Touchable>
         );
       })}

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {AppText} from '@components/AppText';
 import {BottomSheet} from '@components/BottomSheet';
 import {Card} from '@components/Card';
+import {FontScaleLimit} from '@components/FontScaleLimit';
 import {Icon} from '@components/Icon';
 import {IconButton} from '@components/IconButton';
 import {Touchable} from '@components/Touchable';
@@ -42,9 +43,11 @@ export function DateBar({date, today, onChange}: DateBarProps) {
         onPress={() => setIsCalendarVisible(true)}
         style={styles.date}>
         <Icon name="calendar-month-outline" size={20} />
-        <AppText variant="label" isCentered style={styles.heading}>
-          {heading}
-        </AppText>
+        <FontScaleLimit>
+          <AppText variant="label" isCentered style={styles.heading}>
+            {heading}
+          </AppText>
+        </FontScaleLimit>
       </Touchable>
       <IconButton
         icon="chevron-right"

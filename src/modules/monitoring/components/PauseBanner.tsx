@@ -3,11 +3,7 @@ import {NoticeBanner} from '@components/NoticeBanner';
 import {useFormatPastTime} from '../hooks/useFormatPastTime';
 import {useMonitoringStatus} from '../hooks/useMonitoringStatus';
 
-interface PauseBannerProps {
-  onResume: () => void;
-}
-
-export function PauseBanner({onResume}: PauseBannerProps) {
+export function PauseBanner() {
   const {t} = useTranslation();
   const formatPastTime = useFormatPastTime();
   const status = useMonitoringStatus();
@@ -32,7 +28,6 @@ export function PauseBanner({onResume}: PauseBannerProps) {
         time: formatPastTime(status.pauseStartMs),
       })}
       message={t(`monitor.pause.${status.reason}`)}
-      action={{label: t('monitor.resume'), onPress: onResume}}
     />
   );
 }

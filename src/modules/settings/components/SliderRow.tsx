@@ -1,11 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppSlider} from '@components/AppSlider';
 import {AppText} from '@components/AppText';
 import {IconButton} from '@components/IconButton';
 import {clamp} from '@helpers/clamp';
 import type {SettingRange} from '../types/Settings';
+
+/** From this font scale, the value moves under the title. */
+const MIN_FONT_SCALE_FOR_STACKED_HEADING = 1.5;
 
 interface SliderRowProps {
   title: string;
@@ -29,6 +32,8 @@ export function SliderRow({
   onChange,
 }: SliderRowProps) {
   const {t} = useTranslation();
+  const isStacked =
+    useWindowDimensions().fontScale >= MIN_FONT_SCALE_FOR_STACKED_HEADING;
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const {minimum, maximum, step} = range;
   const changeBy = (delta: number) =>
@@ -37,8 +42,8 @@ export function SliderRow({
   return (
     <View style={styles.row}>
       <View accessible style={styles.text}>
-        <View style={styles.heading}>
-          <AppText variant="label" style={styles.fill}>
+        <View style={!isStacked && styles.heading}>
+          <AppText variant="label" style={!isStacked && styles.fill}>
             {title}
           </AppText>
           <AppText variant="label" tone="brand" isTabular>
