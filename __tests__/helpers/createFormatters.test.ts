@@ -24,7 +24,7 @@ test.each([
 test('keeps the day of a local date in a zone west of UTC', () => {
   setTimeZone('America/Los_Angeles');
 
-  expect(english.formatDate('2026-12-14')).toBe('14 Dec 2026');
+  expect(english.formatDate('2026-12-14')).toBe('14\u00a0Dec 2026');
 });
 
 test('formats a month', () => {

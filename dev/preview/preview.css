@@ -70,6 +70,8 @@ body,
 }
 .app * {
   scrollbar-width: none;
+  /* Korean wraps between words, as it does on iOS. */
+  word-break: keep-all;
 }
 .app :is(input, textarea):focus {
   outline: none;

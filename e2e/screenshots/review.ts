@@ -1,6 +1,7 @@
 import type {ScenarioContext, ScreenshotScenario} from './ScreenshotScenario';
 
 const WEEKS = {sampleData: 'weeks'} as const;
+const KEYBOARD_HEIGHT_RATIO = 0.42;
 const NO_AUDIO_REASONS = [
   'storageFull',
   'deleted',
@@ -47,6 +48,18 @@ async function typeNote(context: ScenarioContext, repeatCount = 1) {
   );
   const note = language === 'ko' ? NOTES.ko : NOTES.en;
   await context.page.getByRole('textbox').fill(note.repeat(repeatCount));
+}
+
+/** A browser shows no keyboard, so this leaves the height that one would. */
+async function shrinkWindowForKeyboard({page}: ScenarioContext) {
+  const {width, height} = await page.evaluate(() => ({
+    width: window.innerWidth,
+    height: window.innerHeight,
+  }));
+  await page.setViewportSize({
+    width,
+    height: Math.round(height * (1 - KEYBOARD_HEIGHT_RATIO)),
+  });
 }
 
 function waitForAutosave({page}: ScenarioContext) {
@@ -175,6 +188,22 @@ export const reviewScenarios: ScreenshotScenario[] = [
     name: 'incident-note-saving',
     options: WEEKS,
     arrange: context => typeNote(context),
+  },
+  {
+    name: 'incident-note-saved',
+    options: WEEKS,
+    async arrange(context) {
+      await typeNote(context);
+      await waitForAutosave(context);
+    },
+  },
+  {
+    name: 'incident-note-keyboard',
+    options: WEEKS,
+    async arrange(context) {
+      await shrinkWindowForKeyboard(context);
+      await typeNote(context, 4);
+    },
   },
   {
     name: 'incident-note-at-limit',

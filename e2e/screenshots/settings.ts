@@ -106,6 +106,14 @@ export const settingsScenarios: ScreenshotScenario[] = [
     },
   },
   {
+    name: 'settings-tag-discard',
+    async arrange(context) {
+      await openTagForm(context);
+      await context.page.getByRole('textbox').fill('Drilling');
+      await context.pressButton('common.actions.close');
+    },
+  },
+  {
     name: 'settings-tag-delete',
     options: WITH_RECORDS,
     async arrange(context) {

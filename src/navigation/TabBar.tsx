@@ -22,7 +22,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps) {
-  const {background} = useAppTheme();
+  const {background, border} = useAppTheme();
 
   function selectTab(route: Route<string>, isSelected: boolean) {
     const event = navigation.emit({
@@ -42,6 +42,7 @@ export function TabBar({
         styles.bar,
         {
           backgroundColor: background.card,
+          borderTopColor: border.divider,
           paddingBottom: Math.max(insets.bottom, 8),
           paddingLeft: insets.left,
           paddingRight: insets.right,
@@ -83,7 +84,7 @@ export function TabBar({
 }
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row'},
+  bar: {flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth},
   tab: {flex: 1, alignItems: 'center', gap: 2, paddingTop: 8},
   indicator: {
     width: 64,

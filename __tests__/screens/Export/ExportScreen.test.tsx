@@ -28,10 +28,8 @@ async function selectDate(device, fieldName: RegExp, date: Date) {
 
 function expectRange(from: string, to: string) {
   const fields = screen.getAllByRole('button', {name: /^(From|To), /});
-  expect(fields.map(field => field.props.accessibilityLabel)).toEqual([
-    `From, ${from}`,
-    `To, ${to}`,
-  ]);
+  expect(fields[0]).toHaveAccessibleName(`From, ${from}`);
+  expect(fields[1]).toHaveAccessibleName(`To, ${to}`);
 }
 
 /** Starts an archive and holds it while it is being compressed. */

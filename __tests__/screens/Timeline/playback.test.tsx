@@ -49,7 +49,7 @@ test('shows "no audio" for an unreadable file', async () => {
 
   await pressButton(/^Play/);
 
-  expect(screen.getByText('no audio (couldn’t be played)')).toBeVisible();
+  expect(screen.getByText('clip couldn’t be played')).toBeVisible();
 });
 
 test('says that listening is paused while a clip plays during monitoring', async () => {

@@ -25,7 +25,7 @@ const MAX_EDITING_HEIGHT_RATIO = 0.22;
 interface NoteEditorProps {
   incident: Incident;
   isScreenFocused: boolean;
-  /** Called during editing, when the keyboard has opened or the editor has resized. */
+  /** Called when editing starts, the keyboard has opened or the editor has resized. */
   onScrollIntoView: () => void;
 }
 
@@ -59,6 +59,7 @@ export function NoteEditor({
     if (!isEditing) {
       return undefined;
     }
+    onScrollIntoView();
     const subscription = Keyboard.addListener(
       'keyboardDidShow',
       onScrollIntoView,

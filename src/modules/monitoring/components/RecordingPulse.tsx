@@ -35,17 +35,19 @@ export function RecordingPulse() {
   });
   const scale = progress.interpolate({
     inputRange: [0, 1],
-    outputRange: [0.55, 1.25],
+    outputRange: [0.55, 1.45],
   });
   return (
     <View style={styles.container}>
-      <Animated.View
-        style={[
-          styles.halo,
-          {backgroundColor},
-          isPulsing && {opacity, transform: [{scale}]},
-        ]}
-      />
+      <View style={[styles.halo, {backgroundColor}]} />
+      {isPulsing && (
+        <Animated.View
+          style={[
+            styles.halo,
+            {backgroundColor, opacity, transform: [{scale}]},
+          ]}
+        />
+      )}
       <View style={[styles.dot, {backgroundColor}]} />
     </View>
   );
@@ -58,6 +60,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  halo: {position: 'absolute', inset: 0, borderRadius: 9, opacity: 0.3},
+  halo: {position: 'absolute', inset: 0, borderRadius: 9, opacity: 0.22},
   dot: {width: 10, height: 10, borderRadius: 5},
 });

@@ -28,5 +28,5 @@ export function SessionFigures() {
 }
 
 const styles = StyleSheet.create({
-  figures: {gap: 2, marginLeft: 'auto'},
+  figures: {gap: 6, marginLeft: 'auto'},
 });

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
+    gap: 5,
     paddingHorizontal: 11,
     paddingVertical: 6,
     borderRadius: 26,

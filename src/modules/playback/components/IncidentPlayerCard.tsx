@@ -1,9 +1,11 @@
+import type {ParseKeys} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '@components/Card';
 import {RowText} from '@components/RowText';
 import {IncidentLevelChart} from '@modules/incidents/components/IncidentLevelChart';
 import type {Incident} from '@modules/incidents/types/Incident';
+import type {NoAudioReason} from '@modules/incidents/types/NoAudioReason';
 import {useIncidentAudio} from '../hooks/useIncidentAudio';
 import {PlayButton} from './PlayButton';
 import {Playhead} from './Playhead';
@@ -26,17 +28,19 @@ export function IncidentPlayerCard({incident}: {incident: Incident}) {
         )}
         {audio.noAudioReason !== null && (
           <RowText
-            title={t(
-              audio.noAudioReason === 'pending'
-                ? 'incident.noAudio.pendingTitle'
-                : 'incident.noAudio.title',
-            )}
+            title={t(getNoAudioTitleKey(audio.noAudioReason))}
             description={t(`incident.noAudio.${audio.noAudioReason}`)}
           />
         )}
       </View>
     </Card>
   );
+}
+
+function getNoAudioTitleKey(reason: NoAudioReason): ParseKeys {
+  return reason === 'pending' || reason === 'unreadable'
+    ? `incident.noAudio.${reason}Title`
+    : 'incident.noAudio.title';
 }
 
 const styles = StyleSheet.create({

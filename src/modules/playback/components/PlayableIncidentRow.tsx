@@ -4,8 +4,8 @@ import {
   type IncidentRowProps,
 } from '@modules/incidents/components/IncidentRow';
 import {useIncidentAudio} from '../hooks/useIncidentAudio';
-import {PlayButton} from './PlayButton';
 import {PlaybackRing} from './PlaybackRing';
+import {PlayButton} from './PlayButton';
 
 export const PlayableIncidentRow = memo(function PlayableIncidentRowView(
   props: Pick<IncidentRowProps, 'incident' | 'tags' | 'onPress'>,
