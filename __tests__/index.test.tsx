@@ -91,16 +91,18 @@ test('starts the native recorder from the Start button', async () => {
 });
 
 test("registers Notifee's headless tasks on Android before the first render", () => {
-  jest.resetModules();
-  const {AppRegistry, NativeModules, Platform} = require('react-native');
-  Platform.OS = 'android';
-  NativeModules.NotifeeApiModule = {
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-  };
-  const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+  let registerHeadlessTask;
 
-  evaluateIndex();
+  jest.isolateModules(() => {
+    const {AppRegistry, NativeModules, Platform} = require('react-native');
+    Platform.OS = 'android';
+    NativeModules.NotifeeApiModule = {
+      addListener: jest.fn(),
+      removeListeners: jest.fn(),
+    };
+    registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+    evaluateIndex();
+  });
 
   expect(registerHeadlessTask.mock.calls.map(([taskKey]) => taskKey)).toEqual([
     'app.notifee.foreground-service-headless-task',
