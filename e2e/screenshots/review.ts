@@ -1,6 +1,7 @@
 import type {ScenarioContext, ScreenshotScenario} from './ScreenshotScenario';
 
 const WEEKS = {sampleData: 'weeks'} as const;
+const SCROLL_DURATION_MS = 500;
 const KEYBOARD_HEIGHT_RATIO = 0.42;
 const NO_AUDIO_REASONS = [
   'storageFull',
@@ -47,7 +48,10 @@ async function typeNote(context: ScenarioContext, repeatCount = 1) {
     () => window.preview.services.i18n.language,
   );
   const note = language === 'ko' ? NOTES.ko : NOTES.en;
-  await context.page.getByRole('textbox').fill(note.repeat(repeatCount));
+  const input = context.page.getByRole('textbox');
+  await input.click();
+  await context.page.waitForTimeout(SCROLL_DURATION_MS);
+  await input.fill(note.repeat(repeatCount));
 }
 
 /** A browser shows no keyboard, so this leaves the height that one would. */

@@ -44,7 +44,9 @@ export function IncidentDetailScreen({
 
   if (!incident) {
     return (
-      <Screen header={<StackHeader title={t('incident.title')} />}>
+      <Screen
+        scrollViewRef={scrollViewRef}
+        header={<StackHeader title={t('incident.title')} />}>
         {isError && <ErrorState onRetry={refetch} />}
         {incident === null && deletion.isIdle && (
           <IncidentNotFound onBack={() => navigation.goBack()} />
