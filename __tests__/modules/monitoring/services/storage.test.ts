@@ -159,3 +159,16 @@ describe('capture rotation', () => {
     expect(getCaptureCount(app)).toBe(2);
   });
 });
+
+test('deleting an incident while idle refreshes the storage status', async () => {
+  const app = await startMonitoring();
+  await app.emitIncident();
+  app.device.fileSystem.setFreeBytes(40 * MEGABYTE);
+  await app.controller.stop();
+
+  app.device.fileSystem.setFreeBytes(500 * MEGABYTE);
+  app.incidentRepository.removeRecord(app.listIncidents()[0].id);
+  await flushPromises();
+
+  expect(app.controller.storageStatus$.getValue().level).toBe('sufficient');
+});

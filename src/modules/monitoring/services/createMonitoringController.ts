@@ -119,6 +119,8 @@ export function createMonitoringController(
       journal.retryFailedWrites();
       runCommand(commands.verifyAccess).then(() => finishClips('progress'));
     });
+  // Deleting audio frees space.
+  dependencies.incidentRepository.changes$.subscribe(storageWatcher.refresh);
   suggester.suggestion$
     .pipe(filter(({phase}) => phase !== 'measuring'))
     .subscribe(() => runCommand(commands.releaseRecorder));
@@ -136,7 +138,6 @@ export function createMonitoringController(
     start: () => enqueue(commands.startSession),
     stop,
     dismissNotice: () => notice$.next(null),
-    refreshStorageStatus: storageWatcher.refresh,
     setPlaybackActive: liveSession.setPlaybackActive,
     suggestThreshold: () => enqueue(commands.startMeasurement),
     dismissSuggestion: suggester.dismiss,

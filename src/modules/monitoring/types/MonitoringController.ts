@@ -23,8 +23,6 @@ export interface MonitoringController {
   /** Saves the open incident. Resolves when the pending clips were attempted. */
   stop(): Promise<void>;
   dismissNotice(): void;
-  /** Reads the free space again, which an idle controller does not poll. */
-  refreshStorageStatus(): Promise<void>;
   /** Samples are ignored from the start of playback until 500 ms after its end. */
   setPlaybackActive(isActive: boolean): void;
   /**
