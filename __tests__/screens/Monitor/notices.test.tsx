@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {MEGABYTE} from '@modules/clips/helpers/storageLimits';
 import {createFakeDevice} from '../../../dev/fakes/createFakeDevice';
+import {addIncidentWithClip} from '../../../test/addIncidentWithClip';
 import {failOperations} from '../../../test/failOperations';
 import {startMonitoring} from '../../../test/launchServices';
 import {renderListeningApp} from '../../../test/openScreens';
@@ -194,13 +195,17 @@ describe('storage', () => {
     expect(screen.getByText('Delete clips older than')).toBeOnTheScreen();
   });
 
-  test('closing that sheet removes the banner if space was freed', async () => {
-    const {device} = await renderWithFreeSpace(150);
+  test('deleting clips in that sheet removes the banner', async () => {
+    const app = await renderWithFreeSpace(150);
     await pressButton('Stop');
+    await runInAct(() =>
+      addIncidentWithClip(app, {startedAt: '2026-01-01T02:00Z'}),
+    );
+    app.device.fileSystem.setFreeBytes(200 * MEGABYTE - 1);
     await pressButton('Delete old clips');
-    device.fileSystem.setFreeBytes(1000 * MEGABYTE);
 
-    await pressButton('Close');
+    await pressButton('Delete clips');
+    await pressButton('Delete');
 
     expect(screen.queryByText('Storage is running low')).toBeNull();
   });
