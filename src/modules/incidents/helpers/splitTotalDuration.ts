@@ -1,23 +1,30 @@
-import {formatTimer} from '@helpers/formatTimer';
-
 interface TotalDuration {
-  value: string;
-  unit: 'seconds' | 'minutes' | 'hours';
+  format: 'seconds' | 'minutesAndSeconds' | 'minutes' | 'hoursAndMinutes';
+  /** The count of the format's first unit. */
+  major: number;
+  /** The count of its second unit, if it has one, as two digits. */
+  minor?: string;
 }
 
-/** Returns a value short enough for a figure, and its unit: 42 s, 6:12 min, 25 min, 1:05 h. */
+/** Returns parts short enough for a figure. In English: 42 s, 6:12 min, 25 min, 1:05 h. */
 export function splitTotalDuration(durationMs: number): TotalDuration {
   const totalSeconds = Math.round(durationMs / 1000);
   if (totalSeconds < 60) {
-    return {value: String(totalSeconds), unit: 'seconds'};
+    return {format: 'seconds', major: totalSeconds};
   }
   if (totalSeconds < 600) {
-    return {value: formatTimer(totalSeconds * 1000), unit: 'minutes'};
+    return {format: 'minutesAndSeconds', ...divideBySixty(totalSeconds)};
   }
   const totalMinutes = Math.round(totalSeconds / 60);
   if (totalMinutes < 60) {
-    return {value: String(totalMinutes), unit: 'minutes'};
+    return {format: 'minutes', major: totalMinutes};
   }
-  const minutes = String(totalMinutes % 60).padStart(2, '0');
-  return {value: `${Math.floor(totalMinutes / 60)}:${minutes}`, unit: 'hours'};
+  return {format: 'hoursAndMinutes', ...divideBySixty(totalMinutes)};
+}
+
+function divideBySixty(count: number) {
+  return {
+    major: Math.floor(count / 60),
+    minor: String(count % 60).padStart(2, '0'),
+  };
 }

@@ -30,7 +30,7 @@ export function DaySummaryCard({
   );
   const {incidentCount, peakDb, totalDurationMs} =
     summarizeIncidents(incidents);
-  const noisyTime = splitTotalDuration(totalDurationMs);
+  const {format, major, minor} = splitTotalDuration(totalDurationMs);
 
   return (
     <Card style={styles.card}>
@@ -48,8 +48,8 @@ export function DaySummaryCard({
         )}
         <Figure
           label={t('timeline.summary.noisyTime')}
-          value={noisyTime.value}
-          unit={t(`timeline.summary.units.${noisyTime.unit}`)}
+          value={t(`timeline.summary.totals.${format}.value`, {major, minor})}
+          unit={t(`timeline.summary.totals.${format}.unit`)}
         />
       </FigureRow>
       <DayChart
