@@ -1,5 +1,6 @@
 import {QueryCache, MutationCache, QueryClient} from '@tanstack/react-query';
-import {filter, skip, type Observable} from 'rxjs';
+import {filter, type Observable} from 'rxjs';
+import {observeForegroundReturns} from '@helpers/observeForegroundReturns';
 import type {AppLifecycle} from '@nativeModules/AppLifecycle';
 import type {CrashSink} from '@nativeModules/CrashSink';
 
@@ -12,7 +13,7 @@ interface Dependencies {
 
 export function createQueryClient({
   changesByQueryKey,
-  appLifecycle: {isForeground$},
+  appLifecycle,
   crashSink,
 }: Dependencies): QueryClient {
   const onError = (error: Error) => crashSink.report(error);
@@ -29,12 +30,12 @@ export function createQueryClient({
   // Nothing is read or rendered in the background; returning refreshes all.
   for (const [queryKey, changes$] of Object.entries(changesByQueryKey)) {
     changes$
-      .pipe(filter(() => isForeground$.getValue()))
+      .pipe(filter(() => appLifecycle.isForeground$.getValue()))
       .subscribe(() => queryClient.invalidateQueries({queryKey: [queryKey]}));
   }
-  isForeground$
-    .pipe(skip(1), filter(Boolean))
-    .subscribe(() => queryClient.invalidateQueries());
+  observeForegroundReturns(appLifecycle).subscribe(() =>
+    queryClient.invalidateQueries(),
+  );
 
   return queryClient;
 }

@@ -4,6 +4,7 @@ import type {CrashSink} from '@nativeModules/CrashSink';
 import type {KeyValueStore} from '@nativeModules/KeyValueStore';
 import {getLocalMonth, type LocalDate, type LocalDateRange} from '../localDate';
 import {runAndReport} from '../runAndReport';
+import {sumBy} from '../sumBy';
 import {readRecord} from './readRecord';
 import {writeRecord} from './writeRecord';
 
@@ -180,7 +181,7 @@ export function createDayIndex({
 }
 
 function countIds(idsByDate: IdsByDate): number {
-  return Object.values(idsByDate).reduce((sum, ids) => sum + ids.length, 0);
+  return sumBy(Object.values(idsByDate), ids => ids.length);
 }
 
 /**

@@ -1,5 +1,6 @@
+import {sumBy} from '@helpers/sumBy';
 import type {TimeInterval} from '../types/TimeInterval';
 
 export function sumIntervalsMs(intervals: readonly TimeInterval[]): number {
-  return intervals.reduce((sum, {startMs, endMs}) => sum + endMs - startMs, 0);
+  return sumBy(intervals, ({startMs, endMs}) => endMs - startMs);
 }

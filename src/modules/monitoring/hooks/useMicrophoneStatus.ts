@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
-import {filter, startWith, skip, switchMap} from 'rxjs';
+import {startWith, switchMap} from 'rxjs';
+import {observeForegroundReturns} from '@helpers/observeForegroundReturns';
 import {useCrashSink} from '@hooks/useCrashSink';
 import {useNativeServices} from '@hooks/useNativeServices';
 import type {PermissionStatus} from '@nativeModules/Permissions';
@@ -23,8 +24,8 @@ export function useMicrophoneStatus(): PermissionStatus | undefined {
       }
     }
 
-    const subscription = appLifecycle.isForeground$
-      .pipe(skip(1), filter(Boolean), startWith(true), switchMap(checkStatus))
+    const subscription = observeForegroundReturns(appLifecycle)
+      .pipe(startWith(true), switchMap(checkStatus))
       .subscribe(setStatus);
     return () => subscription.unsubscribe();
   }, [appLifecycle, crashSink, permissions]);

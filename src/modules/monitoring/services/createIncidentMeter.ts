@@ -1,3 +1,4 @@
+import {roundLevelDb} from '@helpers/roundLevelDb';
 import {
   addToStatistics,
   calculateLeqDb,
@@ -35,7 +36,7 @@ export function createIncidentMeter(startMs: number): IncidentMeter {
       buckets = mergeBucketPairs(buckets);
       bucketMs *= 2;
     }
-    const roundedDb = Math.round(level.levelDb * 10) / 10;
+    const roundedDb = roundLevelDb(level.levelDb, 1);
     // A bucket that no sample covers takes the level of the next sample.
     const firstIndex = Math.min(
       Math.floor((level.startMs - startMs) / bucketMs),

@@ -1,6 +1,7 @@
 import type {i18n as I18n} from 'i18next';
-import {BehaviorSubject, filter, skip} from 'rxjs';
+import {BehaviorSubject, filter} from 'rxjs';
 import {createTaskQueue} from '@helpers/createTaskQueue';
+import {observeForegroundReturns} from '@helpers/observeForegroundReturns';
 import type {ValueObservable} from '@helpers/ValueObservable';
 import type {AudioFiles} from '@modules/clips/services/createAudioFiles';
 import type {IncidentRepository} from '@modules/incidents/services/createIncidentRepository';
@@ -113,12 +114,10 @@ export function createMonitoringController(
     }
   });
   native.foregroundService.onStopRequested(stop);
-  native.appLifecycle.isForeground$
-    .pipe(skip(1), filter(Boolean))
-    .subscribe(() => {
-      journal.retryFailedWrites();
-      runCommand(commands.verifyAccess).then(() => finishClips('progress'));
-    });
+  observeForegroundReturns(native.appLifecycle).subscribe(() => {
+    journal.retryFailedWrites();
+    runCommand(commands.verifyAccess).then(() => finishClips('progress'));
+  });
   // Deleting audio frees space.
   dependencies.incidentRepository.changes$.subscribe(storageWatcher.refresh);
   suggester.suggestion$
